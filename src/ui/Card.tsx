@@ -1,0 +1,76 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createStylesHook } from '@/hooks/useTheme';
+import { OUTLINE_WIDTH, RADII, SPACING } from '@/theme';
+
+import { FlatPressable } from './FlatPressable';
+
+type CardProps = ViewProps & { variant?: 'surface' | 'muted' | 'primary' | 'accent' | 'error' };
+
+/** A screen has at most one `primary` or `accent` card. */
+export function Card({ variant = 'surface', style, ...props }: CardProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.surface, styles.padded, styles[variant], style]} {...props} />;
+}
+
+/** A card whose children are edge-to-edge rows with dividers between them. */
+export function DividedCard({ children, ...props }: ViewProps): ReactNode {
+  const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={[styles.surface, styles.clipped]} {...props}>
+      {rows.map((row, rowIndex) => (
+        <Fragment key={row.key}>
+          {rowIndex > 0 && <View style={styles.divider} />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+type PressableCardProps = { label: string; onPress: () => void; children: ReactNode };
+
+/** An item of a list of cards. */
+export function PressableCard({ label, onPress, children }: PressableCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <FlatPressable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.surface, styles.padded, styles.listItem]}
+    >
+      {children}
+    </FlatPressable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  surface: {
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.outline,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
+  muted: { borderWidth: 0, borderRadius: RADII.button, backgroundColor: colors.surfaceMuted },
+  primary: {
+    borderRadius: RADII.result,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.resultCard,
+  },
+  accent: {
+    borderRadius: RADII.result,
+    backgroundColor: colors.accent,
+    boxShadow: shadows.resultCard,
+  },
+  error: {
+    borderRadius: RADII.result,
+    borderColor: colors.error,
+    backgroundColor: colors.errorContainer,
+  },
+  padded: { padding: SPACING.cardPadding, gap: SPACING.controlGap },
+  clipped: { overflow: 'hidden' },
+  listItem: { marginBottom: SPACING.cardGap, gap: 8, boxShadow: shadows.listCard },
+  divider: { height: 1, backgroundColor: colors.divider },
+}));

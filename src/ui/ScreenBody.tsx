@@ -1,0 +1,64 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
+import { SPACING } from '@/theme';
+
+import { useKeyboardBarHeight } from './KeyboardBar';
+
+export type ScreenBodyRef = KeyboardAwareScrollViewRef;
+
+type ScreenBodyProps = {
+  ref?: Ref<ScreenBodyRef>;
+  /** Stays in view above the scrolling content, where the window is tall enough. */
+  result?: ReactNode;
+  /** The main action, fixed below the scrolling content. */
+  footer?: ReactNode;
+  /** The height of anything that the screen attaches to the top of the keyboard. */
+  keyboardAttachmentHeight?: number;
+  children: ReactNode;
+};
+
+/** Keeps the rest of the focused field and its error message above the keyboard. */
+const CARET_CLEARANCE = 56;
+
+/** The scrolling content of a screen. It scrolls the focused field above the keyboard. */
+export function ScreenBody({
+  ref,
+  result,
+  footer,
+  keyboardAttachmentHeight = 0,
+  children,
+}: ScreenBodyProps): ReactNode {
+  const keyboardBarHeight = useKeyboardBarHeight();
+  const isResultFixed = !useIsWindowShort();
+  return (
+    <>
+      {isResultFixed && result && <View style={styles.fixedResult}>{result}</View>}
+      <KeyboardAwareScrollView
+        ref={ref}
+        tabIndex={0}
+        bottomOffset={keyboardBarHeight + keyboardAttachmentHeight + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+      >
+        <View style={styles.content}>
+          {!isResultFixed && result}
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixedResult: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.cardGap },
+  scrollView: { flex: 1 },
+  content: { gap: SPACING.cardGap, padding: SPACING.screen, paddingTop: 0 },
+  footer: { paddingHorizontal: SPACING.screen, paddingTop: 10, paddingBottom: SPACING.cardGap },
+});
