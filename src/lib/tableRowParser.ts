@@ -1,0 +1,116 @@
+// Reads one ingredient from the cells of a spreadsheet or Markdown row.
+
+import {
+  findMassUnit,
+  NON_MASS_UNITS,
+  parsePastedWeight,
+  resolveWeights,
+  type PastedIngredient,
+} from './pastedWeight';
+import { parseProseLine } from './proseLineParser';
+import type { TableHeader } from './tableHeaderParser';
+import { findWeightMentions } from './weightMentions';
+
+type RowWeight = Omit<PastedIngredient, 'name'>;
+
+const NO_WEIGHT: RowWeight = { milligrams: null, isUnitAssumed: false };
+const NUMBER_CELL_PATTERN = /^[-+.,]?[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞.,'’/⁄\s–-]*$/;
+const NON_MASS_CELL_PATTERN = new RegExp(`^[\\d¼-¾⅐-⅞.,/⁄\\s–-]*(?:${NON_MASS_UNITS}|%)\\.?$`, 'i');
+const COUNTED_ITEM_PATTERN = /^(?:eggs?|large|medium|small)$/i;
+
+function isWeightCell(cell: string, locale: string): boolean {
+  return /^[.,]?[\d¼-¾⅐-⅞]/.test(cell) && parseProseLine(cell, locale).name === '';
+}
+
+/** Moves a unit into the number cell before it: "1.5", "kg" become "1.5 kg", "". */
+function attachUnits(cells: readonly string[], header: TableHeader | null): string[] {
+  const mergedCells = [...cells];
+  cells.forEach((cell, index) => {
+    const usesUnitColumn = header?.weightIndex === index && header.unitIndex !== -1;
+    const unitIndex = usesUnitColumn ? header.unitIndex : index + 1;
+    const unitCell = cells[unitIndex] ?? '';
+    const isUnit =
+      usesUnitColumn || findMassUnit(unitCell) !== null || NON_MASS_CELL_PATTERN.test(unitCell);
+    if (NUMBER_CELL_PATTERN.test(cell) && /^\D/.test(unitCell) && isUnit) {
+      mergedCells[index] = `${cell} ${unitCell}`;
+      mergedCells[unitIndex] = '';
+    }
+  });
+  return mergedCells;
+}
+
+function readNumberCell(
+  cells: readonly string[],
+  index: number,
+  header: TableHeader | null,
+  locale: string,
+): RowWeight {
+  const unit = header?.unit ?? null;
+  if (unit === null && COUNTED_ITEM_PATTERN.test(cells[index + 1] ?? '')) return NO_WEIGHT;
+  const milligrams = resolveWeights([parsePastedWeight(cells[index] ?? '', unit ?? 'g', locale)]);
+  return { milligrams, isUnitAssumed: milligrams !== null && unit === null };
+}
+
+function readWeightCells(cells: readonly string[], locale: string): RowWeight {
+  const weights = cells
+    .filter((cell) => isWeightCell(cell, locale))
+    .flatMap((cell) => findWeightMentions(cell, locale));
+  return { milligrams: resolveWeights(weights), isUnitAssumed: false };
+}
+
+function readWeightUnderHeader(
+  cells: readonly string[],
+  header: TableHeader,
+  locale: string,
+): RowWeight {
+  // An extra cell in a comma-separated row may be the decimals of the weight.
+  if (header.delimiter === ',' && cells.length > header.columnCount) return NO_WEIGHT;
+  if (header.weightIndex === -1) return readWeightCells(cells, locale);
+  const cell = cells[header.weightIndex] ?? '';
+  if (!NUMBER_CELL_PATTERN.test(cell)) return readWeightCells([cell], locale);
+  return readNumberCell(cells, header.weightIndex, header, locale);
+}
+
+function readWeightWithoutHeader(
+  cells: readonly string[],
+  nameIndex: number,
+  locale: string,
+): RowWeight {
+  const otherCells = cells.filter((_, index) => index !== nameIndex);
+  const hasUnit = otherCells.some((cell) => /^[\d¼-¾⅐-⅞.,/⁄\s–-]+[a-zа-я]/i.test(cell));
+  if (hasUnit) return readWeightCells(otherCells, locale);
+
+  const numberIndexes = [...cells.keys()].filter((index) =>
+    NUMBER_CELL_PATTERN.test(cells[index] ?? ''),
+  );
+  const [numberIndex] = numberIndexes;
+  if (numberIndex === undefined || numberIndexes.length > 1) return NO_WEIGHT;
+  return readNumberCell(cells, numberIndex, null, locale);
+}
+
+export function parseTableRow(
+  rawCells: readonly string[],
+  header: TableHeader | null,
+  locale: string,
+): PastedIngredient {
+  const cells = attachUnits(rawCells, header);
+  const firstTextIndex = cells.findIndex(
+    (cell) =>
+      cell !== '' &&
+      !NUMBER_CELL_PATTERN.test(cell) &&
+      !NON_MASS_CELL_PATTERN.test(cell) &&
+      !isWeightCell(cell, locale),
+  );
+  const nameIndex = header && header.nameIndex !== -1 ? header.nameIndex : firstTextIndex;
+  const name = cells[nameIndex] ?? '';
+  const wholeRow = rawCells.filter((cell) => cell !== '').join(' ');
+
+  const weight = header
+    ? readWeightUnderHeader(cells, header, locale)
+    : readWeightWithoutHeader(cells, nameIndex, locale);
+  // "500 g flour; sifted" is prose that contains a delimiter.
+  const isProse = findWeightMentions(name, locale).length > 0;
+  if (isProse && (weight.milligrams === null || weight.isUnitAssumed))
+    return parseProseLine(wholeRow, locale);
+  return { ...weight, name: weight.milligrams === null ? wholeRow : name.replace(/\s*:$/, '') };
+}
