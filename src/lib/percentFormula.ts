@@ -1,0 +1,57 @@
+// Converts a formula in baker's percentages to weights.
+
+import { parseDecimalInput } from './decimalInput';
+import { removeBlankRows, type FormulaRow } from './formulaRows';
+import { MAX_INGREDIENT_NAME_LENGTH } from './limits';
+import { createIngredient, sumFlourMilligrams, type Ingredient } from './recipe';
+import { createFailure, getValueOrNull, type Result } from './result';
+import { convertToMillionths, scaleIngredients, type ScalingError } from './scaling';
+import { getNameError, normalizeName } from './text';
+import { sumMilligrams } from './weight';
+
+type PercentIngredient = { name: string; percent: number; isFlour: boolean };
+
+/** The known weight: all the flour, or the whole batch. */
+export type PercentBasis = 'flour' | 'total';
+
+export type PercentFormulaResult = Result<
+  Ingredient[],
+  ScalingError | { code: 'flourPercentMismatch'; flourPercent: number }
+>;
+
+/** Returns the nonblank rows, or null unless each has a valid name and percentage. */
+export function parsePercentRows(
+  rows: readonly FormulaRow[],
+  locale: string,
+): PercentIngredient[] | null {
+  const ingredients = removeBlankRows(rows).map(({ name, amount, isFlour }) => ({
+    name: normalizeName(name),
+    percent: getValueOrNull(parseDecimalInput(amount, 'percent', locale)) ?? 0,
+    isFlour,
+  }));
+  const areAllValid = ingredients.every(
+    ({ name, percent }) => percent > 0 && !getNameError(name, MAX_INGREDIENT_NAME_LENGTH),
+  );
+  return ingredients.length > 0 && areAllValid ? ingredients : null;
+}
+
+export function convertPercentsToWeights(
+  ingredients: readonly PercentIngredient[],
+  basis: PercentBasis,
+  basisMilligrams: number,
+): PercentFormulaResult {
+  // The percentages are already a formula in some unit, so they scale like any other.
+  const formula = ingredients.map(({ name, percent, isFlour }) =>
+    createIngredient(name, convertToMillionths(percent), isFlour),
+  );
+  const fullFlourAmount = convertToMillionths(100);
+  const flourAmount = sumFlourMilligrams(formula);
+  if (flourAmount !== 0 && flourAmount !== fullFlourAmount) {
+    return createFailure({
+      code: 'flourPercentMismatch',
+      flourPercent: (100 * flourAmount) / fullFlourAmount,
+    });
+  }
+  const denominator = basis === 'flour' ? fullFlourAmount : sumMilligrams(formula);
+  return scaleIngredients(formula, { numerator: basisMilligrams, denominator });
+}
