@@ -1,0 +1,37 @@
+import { memo, useState, type ReactNode } from 'react';
+
+import { MAX_NOTE_LENGTH } from '@/lib/limits';
+import type { MixKey } from '@/lib/run';
+import { useWrite } from '@/state/useWrite';
+import { MultilineField } from '@/ui/MultilineField';
+
+import { UnsavedNotice } from './UnsavedNotice';
+
+/** Saves every keystroke. After a failed write the typed text stays, with a retry button. */
+export const MixNoteField = memo(function MixNoteField({
+  storedText,
+  ...mixKey
+}: MixKey & { storedText: string }): ReactNode {
+  const runWrite = useWrite();
+  const [text, setText] = useState(storedText);
+  const [isUnsaved, setIsUnsaved] = useState(false);
+
+  function saveText(newText: string): void {
+    setText(newText);
+    setIsUnsaved(!runWrite((store) => store.mixes.setMixNote(mixKey, newText)).ok);
+  }
+
+  return (
+    <>
+      <MultilineField
+        isOutsideCard
+        label={`Notes for mix ${mixKey.mixIndex + 1}`}
+        placeholder="Anything different about this mix?"
+        maxLength={MAX_NOTE_LENGTH}
+        value={text}
+        onChangeText={saveText}
+      />
+      {isUnsaved && <UnsavedNotice onRetry={() => saveText(text)} />}
+    </>
+  );
+});
