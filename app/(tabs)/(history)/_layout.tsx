@@ -1,0 +1,3 @@
+export { ScreenStack as default } from '@/ui/ScreenStack';
+
+export const unstable_settings = { anchor: 'history' };

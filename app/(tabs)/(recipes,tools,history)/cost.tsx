@@ -1,0 +1,1 @@
+export { CostCalculatorScreen as default } from '@/screens/tools/CostCalculatorScreen';

@@ -1,0 +1,1 @@
+export { RunSetupScreen as default } from '@/screens/runs/RunSetupScreen';

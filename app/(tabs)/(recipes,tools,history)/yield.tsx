@@ -1,0 +1,1 @@
+export { YieldPlannerScreen as default } from '@/screens/tools/YieldPlannerScreen';

@@ -1,0 +1,1 @@
+export { DensityConverterScreen as default } from '@/screens/tools/DensityConverterScreen';

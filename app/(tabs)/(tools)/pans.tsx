@@ -1,0 +1,1 @@
+export { PanToolsScreen as default } from '@/screens/tools/PanToolsScreen';

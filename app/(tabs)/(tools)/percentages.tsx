@@ -1,0 +1,1 @@
+export { PercentCalculatorScreen as default } from '@/screens/tools/PercentCalculatorScreen';

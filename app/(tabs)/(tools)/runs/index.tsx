@@ -1,0 +1,1 @@
+export { RunListScreen as default } from '@/screens/runs/RunListScreen';

@@ -1,0 +1,1 @@
+export { MixSheetScreen as default } from '@/screens/runs/MixSheetScreen';

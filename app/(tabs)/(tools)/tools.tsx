@@ -1,0 +1,1 @@
+export { ToolsHubScreen as default } from '@/screens/tools/ToolsHubScreen';

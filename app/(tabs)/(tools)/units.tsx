@@ -1,0 +1,1 @@
+export { UnitConverterScreen as default } from '@/screens/tools/UnitConverterScreen';
