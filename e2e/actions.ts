@@ -1,0 +1,50 @@
+// User actions on the preview, addressed by role and accessible name.
+
+import type { Page } from '@playwright/test';
+
+export type Step = (page: Page) => Promise<unknown>;
+type Role = Parameters<Page['getByRole']>[0];
+
+export function findControl(page: Page, name: string | RegExp, role: Role = 'button') {
+  return page.getByRole(role, { name, exact: true }).first();
+}
+
+export function pressControl(name: string | RegExp, role: Role = 'button'): Step {
+  return (page) => findControl(page, name, role).click();
+}
+
+export function fillField(name: string, text: string, role: Role = 'textbox'): Step {
+  return (page) => findControl(page, name, role).fill(text);
+}
+
+export function failWrites(): Step {
+  return (page) => page.evaluate(() => (window.previewStorage.failsWrites = true));
+}
+
+export function scrollToControl(name: string | RegExp, role: Role = 'button'): Step {
+  return (page) => findControl(page, name, role).scrollIntoViewIfNeeded();
+}
+
+export function chooseBackupFile(text: string): Step {
+  return async (page) => {
+    const fileChooser = page.waitForEvent('filechooser');
+    await findControl(page, 'Restore backup').click();
+    await (
+      await fileChooser
+    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  };
+}
+
+export function openTool(name: string): Step[] {
+  return [pressControl('Tools', 'tab'), pressControl(name)];
+}
+
+export async function runSteps(page: Page, steps: readonly Step[]) {
+  for (const step of steps) await step(page);
+}
+
+/** `query` holds the options of dev/previewOptions.ts. */
+export async function launchPreview(page: Page, query = '') {
+  await page.goto(`/?${query}`);
+  await page.getByRole('heading').first().waitFor();
+}

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+import { launchPreview, runSteps, type Step } from '../actions';
+
+/** One state of one screen: a data set of dev/sampleData.ts, then the steps from launch. */
+export type Scene = [dataSetName: string, ...steps: Step[]];
+
+export async function waitForAnimations(page: Page) {
+  await page.evaluate(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
+  });
+}
+
+export async function openScene(page: Page, [dataSetName, ...steps]: Scene, query = '') {
+  await launchPreview(page, `data=${dataSetName}&${query}`);
+  await runSteps(page, steps);
+  await waitForAnimations(page);
+}
