@@ -30,25 +30,42 @@ const VARIANTS = [
   { suffix: '-font-200', query: 'fontScale=2', phones: [REGULAR_PHONE] },
 ];
 
-/** The preview has no keyboard, so a scene named `…-keyboard` gets only the space above one. */
-async function emulatePhone(page: Page, phone: typeof SMALL_PHONE, hasKeyboard: boolean) {
+async function emulatePhone(page: Page, { width, height, insets }: typeof SMALL_PHONE) {
   const session = await page.context().newCDPSession(page);
-  const insets = { ...phone.insets, bottom: hasKeyboard ? 0 : phone.insets.bottom };
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize({ width: phone.width, height: phone.height });
+  await page.setViewportSize({ width, height });
   await waitForAnimations(page);
-  if (!hasKeyboard) return;
-  await page.addStyleTag({ content: `#root { height: calc(100% - ${phone.keyboardHeight}px) }` });
-  await page.evaluate(() => document.activeElement?.scrollIntoView({ block: 'center' }));
+}
+
+/**
+ * Runs in the page. It shows how much space a keyboard leaves; the scrolling is not the app's own.
+ * The keyboard covers the bottom of a tab screen, while sheets and the editor move above it.
+ */
+function drawKeyboardArea(keyboardHeight: number) {
+  const field = document.activeElement as HTMLElement;
+  const hasTabBar = [...document.querySelectorAll('[role=tablist]')].some((bar) =>
+    bar.checkVisibility(),
+  );
+  const isCovered = hasTabBar && !field.closest('[role=dialog]');
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = `
+    body::after { content: ''; position: fixed; inset: auto 0 0; height: ${keyboardHeight}px; background: #898c99 }
+    #root { height: calc(100% - ${isCovered ? 0 : keyboardHeight}px + ${isCovered ? '0px' : 'env(safe-area-inset-bottom)'}) }`;
+  const targetBottom = innerHeight - keyboardHeight - (isCovered ? 30 : 110);
+  field.parentElement
+    ?.closest('[tabindex="0"]')
+    ?.scrollBy(0, field.getBoundingClientRect().bottom - targetBottom);
 }
 
 for (const [sceneName, scene] of Object.entries(SCENES)) {
   for (const { suffix, query, phones } of VARIANTS) {
     test(`${sceneName}${suffix}`, async ({ page }) => {
-      await emulatePhone(page, REGULAR_PHONE, false);
+      await emulatePhone(page, REGULAR_PHONE);
       await openScene(page, scene, query);
       for (const phone of phones) {
-        await emulatePhone(page, phone, sceneName.endsWith('-keyboard'));
+        await emulatePhone(page, phone);
+        if (sceneName.endsWith('-keyboard'))
+          await page.evaluate(drawKeyboardArea, phone.keyboardHeight);
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
           await waitForAnimations(page);

@@ -4,8 +4,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useContentWidth } from '@/hooks/useContentWidth';
-import { useTheme } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
 import { isBlankRow, type FormulaFormValues } from '@/lib/formulaRows';
 import { MAX_INGREDIENT_NAME_LENGTH } from '@/lib/limits';
 import { DecimalField, useInlineFieldWidth } from '@/ui/DecimalField';
@@ -32,10 +31,6 @@ type FormulaRowFieldsProps = FormulaRowActionsProps & {
   variant: FormulaVariant;
   onFocusField: (rowIndex: number, fieldName: 'name' | 'amount') => void;
 };
-
-const ROW_PADDING = 12;
-/** The row width that fits the flour flag, the full disclosure label and a percentage. */
-const MIN_WIDTH_FOR_FULL_LABEL = 300;
 
 export const FormulaRowFields = memo(function FormulaRowFields({
   control,
@@ -64,7 +59,7 @@ export const FormulaRowFields = memo(function FormulaRowFields({
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const isExpanded = isDisclosureOpen || cost.error !== undefined || density.error !== undefined;
   const amountWidth = useInlineFieldWidth(amount.value);
-  const isNarrow = useContentWidth(ROW_PADDING) < MIN_WIDTH_FOR_FULL_LABEL * useTheme().textScale;
+  const isNarrow = useIsWindowNarrow();
   const disclosureLabel = variant === 'recipe' ? 'Cost, density, order' : 'Move or remove';
 
   return (
@@ -134,7 +129,7 @@ export const FormulaRowFields = memo(function FormulaRowFields({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: ROW_PADDING, paddingTop: 11, gap: 1 },
+  row: { paddingHorizontal: 12, paddingTop: 10, gap: 2 },
   fields: { justifyContent: 'flex-end' },
   summaryLine: {
     flexDirection: 'row',

@@ -1,10 +1,12 @@
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { formatPercentColumn, NO_FLOUR_MESSAGE } from '@/lib/formulaRows';
 import type { Ingredient } from '@/lib/recipe';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
+import { selectStyles } from '@/lib/selectStyles';
 import { estimateTextWidth } from '@/lib/textWidth';
 import { sumNumbers } from '@/lib/weight';
 import { useFormatter } from '@/state/settings';
@@ -32,6 +34,7 @@ const FLOUR_MARKER = (
 export function FormulaTable({ ingredients, scaledIngredients }: FormulaTableProps): ReactNode {
   const formatter = useFormatter();
   const { textStyles } = useTheme();
+  const isNarrow = useIsWindowNarrow();
   const weights = (scaledIngredients ?? ingredients).map((ingredient) => ingredient.milligrams);
   const percentTexts = scaledIngredients ? [] : formatPercentColumn(ingredients, formatter);
   const hasPercentColumn = percentTexts.some((text) => text !== '');
@@ -62,15 +65,17 @@ export function FormulaTable({ ingredients, scaledIngredients }: FormulaTablePro
               seriesIndex={index}
               nameSuffix={isFlour && FLOUR_MARKER}
             >
-              {scaled && <WeightText isSecondary milligrams={milligrams} />}
-              <View style={weightStyle}>
-                <WeightText milligrams={scaled?.milligrams ?? milligrams} />
+              <View style={selectStyles(styles, isNarrow ? 'stackedValues' : 'inlineValues')}>
+                {scaled && <WeightText isSecondary milligrams={milligrams} />}
+                <View style={weightStyle}>
+                  <WeightText milligrams={scaled?.milligrams ?? milligrams} />
+                </View>
+                {hasPercentColumn && (
+                  <Text variant="smallNumber" color="primary" align="right" style={percentStyle}>
+                    {percentTexts[index]}
+                  </Text>
+                )}
               </View>
-              {hasPercentColumn && (
-                <Text variant="smallNumber" color="primary" align="right" style={percentStyle}>
-                  {percentTexts[index]}
-                </Text>
-              )}
             </TableRow>
           );
         })}
@@ -82,3 +87,8 @@ export function FormulaTable({ ingredients, scaledIngredients }: FormulaTablePro
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  inlineValues: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stackedValues: { alignItems: 'flex-end' },
+});

@@ -2,17 +2,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 
 import { openEditor } from '@/hooks/navigation';
-import { sumMilligrams } from '@/lib/weight';
 import { useRecipeCount, useRecipeList } from '@/state/queries';
-import { useFormatter } from '@/state/settings';
 import { GroupedItem } from '@/ui/GroupedItem';
 import { ListRow } from '@/ui/ListRow';
-import { RadioRow } from '@/ui/RadioRow';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { VirtualList } from '@/ui/VirtualList';
 
 import { NoMatchesCard, NoRecipesCard } from './recipeEmptyStates';
+import { RecipeOption } from './RecipeOption';
 
 /** Offers a typed formula as an alternative to a saved recipe. */
 export type ManualOption = { isSelected: boolean; onSelect: () => void };
@@ -30,7 +28,6 @@ export function RecipePickerSheet({
   onSelect,
   onClose,
 }: RecipePickerSheetProps): ReactNode {
-  const { formatWeight } = useFormatter();
   const [searchText, setSearchText] = useState('');
   const hasRecipes = useRecipeCount() > 0;
   const { items: recipes, loadMoreItems } = useRecipeList(searchText);
@@ -62,11 +59,10 @@ export function RecipePickerSheet({
         onEndReached={loadMoreItems}
         renderItem={({ item: recipe, index }) => (
           <GroupedItem isFirst={index === 0} isLast={index === recipes.length - 1}>
-            <RadioRow
-              title={recipe.name}
-              detail={`${formatWeight(sumMilligrams(recipe.ingredients))} unbaked weight`}
+            <RecipeOption
+              recipe={recipe}
               isSelected={recipe.id === selectedRecipeId}
-              onPress={() => selectRecipe(recipe.id)}
+              onSelect={selectRecipe}
             />
           </GroupedItem>
         )}

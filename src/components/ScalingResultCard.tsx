@@ -21,7 +21,7 @@ export function ScalingResultCard({
   return (
     <ResultCard
       label={CARD_LABEL}
-      parts={[formatter.getWeightFigure(scaling.value.totalMilligrams, 'tenths')]}
+      parts={[formatter.getWeightFigure(scaling.value.plannedMilligrams, 'tenths')]}
       badge={`Recipe × ${formatter.formatMultiplier(scaling.value.multiplier)}`}
     />
   );

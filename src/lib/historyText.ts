@@ -13,18 +13,19 @@ export function describeHistoryDetails(details: HistoryDetails, formatter: Forma
       return `Scaled ${formatWeight(details.sourceMilligrams)} to ${formatWeight(details.resultMilligrams)}`;
     case 'yield': {
       const portionsText = `${formatCount(details.portionCount)} × ${formatWeight(details.portionMilligrams)}`;
-      return `Yield plan for ${portionsText}, × ${formatMultiplier(details.multiplier)}`;
+      return `Yield plan for ${portionsText}, ×\u00a0${formatMultiplier(details.multiplier)}`;
     }
     case 'pan': {
       const pansText = `${formatPan(details.sourcePan, formatter)} to ${formatPan(details.targetPan, formatter)}`;
-      return `From ${pansText}, × ${formatMultiplier(details.multiplier)}`;
+      return `From ${pansText}, ×\u00a0${formatMultiplier(details.multiplier)}`;
     }
     case 'cost': {
       const portionsText =
         details.portionCount === null
           ? 'the batch'
           : formatCountedNoun(details.portionCount, 'portion');
-      const unpricedText = details.unpricedCount > 0 ? `, ${details.unpricedCount} not priced` : '';
+      const unpricedText =
+        details.unpricedCount > 0 ? `, ${details.unpricedCount}\u00a0not\u00a0priced` : '';
       return `Cost ${formatMoney(details.batchCost)} for ${portionsText}${unpricedText}`;
     }
   }

@@ -27,7 +27,7 @@ export function describePlanError(error: RunPlanError, formatter: Formatter): Er
       return {
         label: 'Too small to weigh',
         title: 'Mix more at a time',
-        detail: `${error.ingredientNames.join(', ')} would round to ${formatGrams(0, 'tenths')}.`,
+        detail: `Rounds to ${formatGrams(0, 'tenths')}: ${error.ingredientNames.join(', ')}`,
       };
   }
 }

@@ -3,7 +3,13 @@
 import type { HistoryDetails, ScalingFigures } from './history';
 import type { Ingredient, Recipe, RecipeDraft } from './recipe';
 import { createSuccess, type Result } from './result';
-import { convertToMultiplier, scaleIngredients, type Ratio, type ScalingError } from './scaling';
+import {
+  convertToMultiplier,
+  scaleIngredients,
+  scaleMilligrams,
+  type Ratio,
+  type ScalingError,
+} from './scaling';
 import { appendTitleSuffix } from './text';
 import { sumMilligrams } from './weight';
 
@@ -11,6 +17,8 @@ export type ScaledRecipe = {
   source: Recipe;
   multiplier: number;
   ingredients: Ingredient[];
+  /** The source total × the ratio, rounded once. */
+  plannedMilligrams: number;
   /** The true sum of the rounded weights. */
   totalMilligrams: number;
 };
@@ -31,6 +39,7 @@ export function scaleRecipe(source: Recipe, ratio: Ratio): RecipeScaling {
     source,
     multiplier: convertToMultiplier(ratio),
     ingredients: ingredients.value,
+    plannedMilligrams: scaleMilligrams(sumMilligrams(source.ingredients), ratio),
     totalMilligrams: sumMilligrams(ingredients.value),
   });
 }

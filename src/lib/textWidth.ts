@@ -6,3 +6,10 @@ export function estimateTextWidth(text: string): number {
   const narrowCount = text.replace(/[^\s.,'’il]/g, '').length;
   return narrowCount * 0.3 + (text.length - narrowCount) * 0.62;
 }
+
+const LONG_NAME_LENGTH = 30;
+
+/** A long name gets a line of its own, or a smaller heading. */
+export function isLongName(name: string): boolean {
+  return name.length > LONG_NAME_LENGTH;
+}

@@ -21,7 +21,7 @@ const UNIT_SIZE_RATIOS = { resultNumber: 0.4, largeNumber: 0.55 };
 
 /** One line of numbers that shrinks to `maxWidth` and keeps its height. */
 export function FittedNumber({ parts, variant, maxWidth, color }: FittedNumberProps): ReactNode {
-  const { fontSize: maxFontSize } = useTheme().textStyles[variant];
+  const { fontSize: maxFontSize, lineHeight } = useTheme().textStyles[variant];
   const unitSizeRatio = UNIT_SIZE_RATIOS[variant];
   const relativeWidth = sumNumbers(
     parts.map(
@@ -32,7 +32,11 @@ export function FittedNumber({ parts, variant, maxWidth, color }: FittedNumberPr
   const fontSize = Math.min(maxFontSize, maxWidth / relativeWidth);
 
   return (
-    <Text variant={variant} color={color} style={{ fontSize, letterSpacing: fontSize * -0.025 }}>
+    <Text
+      variant={variant}
+      color={color}
+      style={{ fontSize, height: lineHeight, letterSpacing: fontSize * -0.025 }}
+    >
       {parts.map(({ value, unit }, partIndex) => [
         value,
         unit && (

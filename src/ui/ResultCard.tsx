@@ -7,11 +7,13 @@ import { ScrollView } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
 import { createStylesHook } from '@/hooks/useTheme';
 import type { ErrorMessage } from '@/lib/planErrorMessage';
 import { SPACING } from '@/theme';
 
 import { Badge } from './Badge';
+import { Bowl } from './Bowl';
 import { Card } from './Card';
 import { FittedNumber, type NumberPart } from './FittedNumber';
 import { FlexItem, JustifiedRow, Row } from './Flex';
@@ -68,14 +70,20 @@ export function ResultCard({
 /** The result card while an input is missing or invalid. `prompt` says what to enter. */
 export function ResultPromptCard({ label, prompt }: { label: string; prompt: string }): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   return (
-    <Card variant="primary" style={[styles.card, styles.message]}>
+    <Card variant="primary" style={styles.card}>
       <Text variant="label" color="onPrimary">
         {label}
       </Text>
-      <Text variant="heading" color="onPrimary">
-        {prompt}
-      </Text>
+      <Row>
+        <FlexItem>
+          <Text variant={isNarrow ? 'subheading' : 'heading'} color="onPrimary">
+            {prompt}
+          </Text>
+        </FlexItem>
+        {!isNarrow && <Bowl width={52} fillRatio={0} />}
+      </Row>
     </Card>
   );
 }
@@ -84,7 +92,7 @@ export function ResultErrorCard({ label, title, detail }: ErrorMessage): ReactNo
   const styles = useStyles();
   useAnnouncement(`${label}. ${title}. ${detail}`);
   return (
-    <Card variant="error" role="alert" style={[styles.card, styles.message]}>
+    <Card variant="error" role="alert" style={styles.card}>
       <Row gap={6}>
         <Icon glyph={CircleAlert} color="error" size={18} />
         <Text variant="label" color="error">
@@ -108,8 +116,8 @@ const useStyles = createStylesHook(({ textStyles: { label, resultNumber, badge, 
     minHeight: label.lineHeight + resultNumber.lineHeight + badge.lineHeight + NON_TEXT_HEIGHT,
     justifyContent: 'center',
     paddingVertical: 10,
-    gap: 2,
+    gap: 4,
   },
-  message: { gap: 4 },
+
   detail: { flexGrow: 0, maxHeight: small.lineHeight * 3.5 },
 }));

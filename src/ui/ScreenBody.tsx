@@ -5,8 +5,9 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { useIsWindowShort } from '@/hooks/useIsWindowShort';
-import { SPACING } from '@/theme';
+import { useIsWindowShort } from '@/hooks/windowSize';
+import { selectStyles } from '@/lib/selectStyles';
+import { RADII, SPACING } from '@/theme';
 
 import { useKeyboardBarHeight } from './KeyboardBar';
 
@@ -35,10 +36,10 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps): ReactNode {
   const keyboardBarHeight = useKeyboardBarHeight();
-  const isResultFixed = !useIsWindowShort();
+  const hasFixedResult = !useIsWindowShort() && Boolean(result);
   return (
     <>
-      {isResultFixed && result && <View style={styles.fixedResult}>{result}</View>}
+      {hasFixedResult && <View style={styles.fixedResult}>{result}</View>}
       <KeyboardAwareScrollView
         ref={ref}
         tabIndex={0}
@@ -46,8 +47,13 @@ export function ScreenBody({
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
       >
-        <View style={styles.content}>
-          {!isResultFixed && result}
+        <View
+          style={selectStyles(styles, 'content', {
+            belowResult: hasFixedResult,
+            aboveFooter: Boolean(footer),
+          })}
+        >
+          {!hasFixedResult && result}
           {children}
         </View>
       </KeyboardAwareScrollView>
@@ -56,9 +62,14 @@ export function ScreenBody({
   );
 }
 
+/** Content scrolls this far behind the result card and the footer, so it ends at a visible edge. */
+const OVERLAP = RADII.result;
+
 const styles = StyleSheet.create({
-  fixedResult: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.cardGap },
+  fixedResult: { zIndex: 1, marginHorizontal: SPACING.screen, marginBottom: -OVERLAP },
   scrollView: { flex: 1 },
   content: { gap: SPACING.cardGap, padding: SPACING.screen, paddingTop: 0 },
-  footer: { paddingHorizontal: SPACING.screen, paddingTop: 10, paddingBottom: SPACING.cardGap },
+  belowResult: { paddingTop: OVERLAP + SPACING.cardGap },
+  aboveFooter: { paddingBottom: OVERLAP + SPACING.cardGap },
+  footer: { marginHorizontal: SPACING.screen, marginTop: -OVERLAP, marginBottom: SPACING.cardGap },
 });

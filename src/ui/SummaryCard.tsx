@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { isLongName } from '@/lib/textWidth';
+
 import { Badge, type BadgeProps } from './Badge';
 import { PressableCard } from './Card';
-import { FlexItem, JustifiedRow, WrappingRow } from './Flex';
+import { Column, FlexItem, JustifiedRow, WrappingRow } from './Flex';
 import { Text } from './Text';
 
 type SummaryCardProps = {
@@ -37,19 +39,21 @@ export function SummaryCard({
   ];
   return (
     <PressableCard label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
-      <WrappingRow gap={6}>
-        <FlexItem basis={150}>
-          <Text variant="heading">{title}</Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
-        </FlexItem>
-        {badges.map((badge) => (
-          <Badge key={badge.label} {...badge} />
-        ))}
-      </WrappingRow>
+      <Column gap={0}>
+        <WrappingRow gap={6}>
+          <FlexItem basis={150}>
+            <Text variant={isLongName(title) ? 'subheading' : 'heading'}>{title}</Text>
+          </FlexItem>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </WrappingRow>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
       {children}
       <JustifiedRow>
         <Text variant="caption" color="textSecondary">

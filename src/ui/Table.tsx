@@ -3,11 +3,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { isLongName } from '@/lib/textWidth';
+import { MAX_SCREEN_WIDTH, SPACING } from '@/theme';
 
 import { Column, FlexItem, JustifiedRow, Row } from './Flex';
 import { ProportionBar, SeriesDot } from './ProportionBar';
 import { Text } from './Text';
+
+const MIN_NAME_WIDTH = 92;
 
 type TableHeadingProps = { title: string; columnLabel?: string; barValues?: readonly number[] };
 
@@ -44,7 +47,10 @@ export function TableRow({
 }: TableRowProps): ReactNode {
   return (
     <JustifiedRow style={styles.row}>
-      <FlexItem basis={92} style={styles.nameCell}>
+      <FlexItem
+        basis={isLongName(name) ? MAX_SCREEN_WIDTH : MIN_NAME_WIDTH}
+        style={styles.nameCell}
+      >
         {seriesIndex !== undefined && <SeriesDot seriesIndex={seriesIndex} />}
         <FlexItem>
           <Row gap={5}>

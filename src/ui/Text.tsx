@@ -41,5 +41,5 @@ export function Text({
 const useStyles = createStylesHook(({ textStyles }) => ({
   ...textStyles,
   label: { ...textStyles.label, textTransform: 'uppercase' },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
 }));

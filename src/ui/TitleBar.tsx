@@ -4,6 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsWindowNarrow } from '@/hooks/windowSize';
+import { isLongName } from '@/lib/textWidth';
 import { SPACING } from '@/theme';
 
 import { FlexItem, Row } from './Flex';
@@ -39,6 +41,7 @@ export function TitleBar({
   backButton = 'back',
   action,
 }: TitleBarProps): ReactNode {
+  const titleVariant = useIsWindowNarrow() || isLongName(title) ? 'compactHeading' : 'heading';
   return (
     <Row gap={13} style={styles.bar}>
       {backButton !== 'none' && <BackButton type={backButton} />}
@@ -46,7 +49,7 @@ export function TitleBar({
         <Text variant="label">{overline}</Text>
         <Text
           role="heading"
-          variant={backButton === 'none' ? 'display' : 'heading'}
+          variant={backButton === 'none' ? 'display' : titleVariant}
           numberOfLines={2}
         >
           {title}

@@ -1,12 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { SPACING } from '@/theme';
 
+import { Button, type ButtonAction } from './Button';
+
 type VirtualListProps<Item> = FlashListProps<Item> & {
-  /** Adds padding so that the last item scrolls clear of the screen's floating button. */
-  hasFloatingButton?: boolean;
+  /** A button over the bottom corner. The last item scrolls clear of it. */
+  floatingAction?: ButtonAction;
   /** The list scrolls to its start when this changes. */
   scrollResetKey?: string;
 };
@@ -15,7 +19,7 @@ type VirtualListProps<Item> = FlashListProps<Item> & {
 const UNANCHORED_POSITION = { disabled: true };
 
 export function VirtualList<Item>({
-  hasFloatingButton = false,
+  floatingAction,
   scrollResetKey,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
@@ -26,16 +30,27 @@ export function VirtualList<Item>({
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={UNANCHORED_POSITION}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.screen,
-        paddingBottom: SPACING.cardGap + (hasFloatingButton ? sizes.button : 0),
-      }}
-      {...listProps}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={UNANCHORED_POSITION}
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.screen,
+          paddingBottom: SPACING.cardGap + (floatingAction ? sizes.button : 0),
+        }}
+        {...listProps}
+      />
+      {floatingAction && (
+        <View style={styles.floatingButton}>
+          <Button {...floatingAction} layout="rounded" variant="accent" icon={Plus} />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  floatingButton: { position: 'absolute', right: SPACING.screen, bottom: 16 },
+});

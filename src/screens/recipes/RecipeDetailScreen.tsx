@@ -15,6 +15,7 @@ import { openEditor, openRecipe } from '@/hooks/navigation';
 import type { Recipe } from '@/lib/recipe';
 import { formatRecipeShareText } from '@/lib/recipeShareText';
 import { appendTitleSuffix } from '@/lib/text';
+import { isLongName } from '@/lib/textWidth';
 import { useRecipe } from '@/state/queries';
 import { useSetSnackbar } from '@/state/snackbar';
 import { useOpenRunSetup } from '@/state/useOpenRunSetup';
@@ -28,6 +29,8 @@ import { Hint } from '@/ui/Hint';
 import { ListRow } from '@/ui/ListRow';
 import { ScreenBody } from '@/ui/ScreenBody';
 import { ScreenLayout } from '@/ui/ScreenLayout';
+
+import { Text } from '@/ui/Text';
 
 const RECIPE_TOOLS = [
   { label: 'Scale', icon: Scaling, pathname: '/scale' },
@@ -53,10 +56,11 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   return (
     <ScreenLayout
       overline="Recipe"
-      title={recipe.name}
+      title={isLongName(recipe.name) ? 'Details' : recipe.name}
       action={{ label: 'Edit', icon: Pencil, onPress: () => openEditor(recipe.id) }}
     >
       <ScreenBody footer={<Button label="Start mix run" onPress={() => openRunSetup(params)} />}>
+        {isLongName(recipe.name) && <Text variant="subheading">{recipe.name}</Text>}
         {recipe.isExample && <Badge label="Example" variant="accent" />}
         <FormulaTotalCard ingredients={recipe.ingredients} />
         <FormulaTable ingredients={recipe.ingredients} />

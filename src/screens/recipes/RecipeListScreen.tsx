@@ -20,7 +20,9 @@ function SearchableRecipeList(): ReactNode {
     <>
       <SearchField label="Search recipes" value={searchText} onChangeText={setSearchText} />
       <VirtualList
-        hasFloatingButton
+        floatingAction={
+          recipes.length > 0 ? { label: 'New recipe', onPress: openEditor } : undefined
+        }
         data={recipes}
         scrollResetKey={searchText}
         keyExtractor={(recipe) => recipe.id}
@@ -39,12 +41,7 @@ export function RecipeListScreen(): ReactNode {
   const recipeCount = useRecipeCount();
   const latestRecipeId = useLatestRecipeId();
   return (
-    <ScreenLayout
-      overline={`${formatCount(recipeCount)} saved`}
-      title="Recipes"
-      backButton="none"
-      floatingAction={recipeCount > 0 ? { label: 'New recipe', onPress: openEditor } : undefined}
-    >
+    <ScreenLayout overline={`${formatCount(recipeCount)} saved`} title="Recipes" backButton="none">
       {recipeCount > 0 ? (
         // The key resets the search and the scroll offset, so a recipe that was just saved is in view.
         <SearchableRecipeList key={latestRecipeId} />

@@ -1,12 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-import { useContentWidth } from '@/hooks/useContentWidth';
-import { createStylesHook, useTheme } from '@/hooks/useTheme';
+import { createStylesHook } from '@/hooks/useTheme';
 import type { MixItemKey } from '@/lib/run';
 import { formatDifference } from '@/lib/runText';
 import { selectStyles } from '@/lib/selectStyles';
-import { estimateTextWidth } from '@/lib/textWidth';
 import { useServices } from '@/state/services';
 import { useFormatter, useUserSettings } from '@/state/settings';
 import { useWrite } from '@/state/useWrite';
@@ -19,8 +17,9 @@ import { Text } from '@/ui/Text';
 
 import { UnsavedNotice } from './UnsavedNotice';
 import { useActualWeight } from './useActualWeight';
+import { COLUMN_GAP, ROW_PADDING, useMixRowLayout } from './useMixRowLayout';
 
-/** Every prop is a primitive, so `memo` skips the rows that a tick does not affect. */
+/** Every prop is a primitive or a stable function, so `memo` skips the rows that a tick does not affect. */
 type MixItemRowProps = MixItemKey & {
   name: string;
   targetMilligrams: number;
@@ -29,30 +28,8 @@ type MixItemRowProps = MixItemKey & {
   isAdded: boolean;
   actualMilligrams: number | null;
   isNext: boolean;
+  onLayout?: ViewProps['onLayout'];
 };
-
-const ROW_PADDING = 12;
-const COLUMN_GAP = 10;
-/** The field moves to its own line before the target would shrink below this share of its size. */
-const MIN_TARGET_SCALE = 0.75;
-
-function useRowWidths(
-  maxTargetText: string,
-  actualText: string,
-): { fieldWidth: number; checkboxWidth: number; targetWidth: number } {
-  const { sizes, textStyles } = useTheme();
-  const rowWidth = useContentWidth(ROW_PADDING);
-  const fieldWidth = useInlineFieldWidth(
-    actualText.length > maxTargetText.length ? actualText : maxTargetText,
-  );
-  const markWidth = sizes.minimumTouch + COLUMN_GAP;
-  const minTargetWidth =
-    estimateTextWidth(`${maxTargetText}g`) * textStyles.largeNumber.fontSize * MIN_TARGET_SCALE;
-  const widthBesideField = Math.floor(rowWidth - fieldWidth - COLUMN_GAP) - 1;
-  const checkboxWidth =
-    widthBesideField >= markWidth + minTargetWidth ? widthBesideField : rowWidth;
-  return { fieldWidth, checkboxWidth, targetWidth: checkboxWidth - markWidth };
-}
 
 export const MixItemRow = memo(function MixItemRow({
   name,
@@ -61,6 +38,7 @@ export const MixItemRow = memo(function MixItemRow({
   isAdded,
   actualMilligrams,
   isNext,
+  onLayout,
   ...itemKey
 }: MixItemRowProps): ReactNode {
   const styles = useStyles();
@@ -69,7 +47,8 @@ export const MixItemRow = memo(function MixItemRow({
   const { playTickHaptic } = useServices();
   const { hasHaptics } = useUserSettings();
   const { fieldProps, isUnsaved, retrySave } = useActualWeight(itemKey, actualMilligrams);
-  const { fieldWidth, checkboxWidth, targetWidth } = useRowWidths(
+  const { isStacked, fieldWidth, checkboxWidth, targetWidth } = useMixRowLayout(
+    name,
     formatter.formatGramInput(maxTargetMilligrams, 'tenths'),
     fieldProps.value,
   );
@@ -85,7 +64,7 @@ export const MixItemRow = memo(function MixItemRow({
   }
 
   return (
-    <View style={selectStyles(styles, 'row', { nextRow: isNext })}>
+    <View onLayout={onLayout} style={selectStyles(styles, 'row', { nextRow: isNext })}>
       <FlatPressable
         role="checkbox"
         aria-label={`${name}, ${targetText} g`}
@@ -112,15 +91,17 @@ export const MixItemRow = memo(function MixItemRow({
           )}
         </View>
       </FlatPressable>
-      <View style={{ width: fieldWidth }}>
-        <DecimalField
-          isInline
-          kind="actualGrams"
-          label={`${name} actual grams`}
-          placeholder="Actual g"
-          showsUnit={fieldProps.value !== ''}
-          {...fieldProps}
-        />
+      <View style={isStacked ? styles.stackedActual : { width: fieldWidth }}>
+        <View style={{ width: fieldWidth }}>
+          <DecimalField
+            isInline
+            kind="actualGrams"
+            label={`${name} actual grams`}
+            placeholder="Actual g"
+            showsUnit={fieldProps.value !== ''}
+            {...fieldProps}
+          />
+        </View>
         {showsDifference && (
           <Text variant="smallNumber" color="textSecondary" align="right" style={styles.difference}>
             {formatDifference(actualMilligrams, targetMilligrams, formatter)}
@@ -156,6 +137,13 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 7,
   },
   target: { flex: 1 },
+  stackedActual: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingBottom: 6,
+  },
   difference: { paddingRight: 10 },
   messages: { width: '100%', gap: 4, paddingBottom: 4 },
 }));

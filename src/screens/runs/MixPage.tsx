@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { TotalRow } from '@/components/TotalRow';
@@ -15,6 +16,10 @@ type MixPageProps = MixKey & {
   /** Shown below the ingredients. Null until every one of them is ticked. */
   nextStep: ReactNode;
 };
+
+const MIN_INDEX_FOR_RESUME_SCROLL = 3;
+/** Leaves the end of the last ticked row in view. */
+const RESUME_SCROLL_MARGIN = 86;
 
 export function MixPage({ runId, mixIndex, ingredients, mix, nextStep }: MixPageProps): ReactNode {
   const bodyRef = useRef<ScreenBodyRef>(null);
@@ -34,6 +39,16 @@ export function MixPage({ runId, mixIndex, ingredients, mix, nextStep }: MixPage
     wasFinishedRef.current = isFinished;
   }, [isFinished, isMotionReduced]);
 
+  // Resuming a long mix opens at the first unticked row.
+  const [resumeIndex] = useState(nextIngredientIndex);
+  const hasScrolledRef = useRef(resumeIndex < MIN_INDEX_FOR_RESUME_SCROLL);
+  const scrollToResumeRow = useCallback((event: LayoutChangeEvent) => {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    const y = event.nativeEvent.layout.y - RESUME_SCROLL_MARGIN;
+    requestAnimationFrame(() => bodyRef.current?.scrollTo({ y, animated: false }));
+  }, []);
+
   return (
     <ScreenBody ref={bodyRef}>
       <DividedCard>
@@ -49,6 +64,7 @@ export function MixPage({ runId, mixIndex, ingredients, mix, nextStep }: MixPage
             isAdded={Boolean(mix.items[ingredientIndex]?.addedAt)}
             actualMilligrams={mix.items[ingredientIndex]?.actualMilligrams ?? null}
             isNext={ingredientIndex === nextIngredientIndex}
+            onLayout={ingredientIndex === resumeIndex ? scrollToResumeRow : undefined}
           />
         ))}
         <TotalRow

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsWindowShort } from '@/hooks/useIsWindowShort';
+import { useIsWindowShort } from '@/hooks/windowSize';
 import type { Run } from '@/lib/run';
 import { formatPortionsPerMix } from '@/lib/runText';
 import { useFormatter } from '@/state/settings';
@@ -51,6 +51,7 @@ export function MixSelector({ run, onSelectMix }: MixSelectorProps): ReactNode {
           {!isCollapsed && (
             <Text variant="caption" color="onPrimary" align="center">
               {formatPortionsPerMix(run.portionCount, mixCount, formatter)}
+              {run.addedCounts[currentMixIndex] === run.ingredients.length && ' · all added'}
             </Text>
           )}
         </FlexItem>

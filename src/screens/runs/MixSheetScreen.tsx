@@ -63,7 +63,7 @@ function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
 
   return (
     <ScreenLayout
-      overline={`${formatProgress(run)} added${isActive ? '' : ' · Complete'}`}
+      overline={`${formatProgress(run)} added`}
       title={run.name}
       action={{ label: 'Run menu', icon: Ellipsis, onPress: () => setOpenSheet('menu') }}
     >

@@ -30,7 +30,7 @@ function CompletionCard({ run, actions }: CompletionCardProps): ReactNode {
           Run complete
         </Text>
         <Text variant="small" color="onAccent" align="center">
-          {`${formatMixCount(run.mixCount, formatter)} weighed out for ${portionsText}. Nicely done.`}
+          {`${formatMixCount(run.mixCount, formatter)} weighed out for ${portionsText}.\nNicely done.`}
         </Text>
         <WrappingRow>
           <FlexItem basis={110}>

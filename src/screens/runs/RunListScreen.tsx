@@ -29,14 +29,10 @@ export function RunListScreen(): ReactNode {
   }
 
   return (
-    <ScreenLayout
-      overline={`${runs.length} of ${MAX_RUN_COUNT} runs`}
-      title="Mix Sheets"
-      floatingAction={runs.length > 0 ? newRunAction : undefined}
-    >
+    <ScreenLayout overline={`${runs.length} of ${MAX_RUN_COUNT} runs`} title="Mix Sheets">
       {runs.length > 0 ? (
         <VirtualList
-          hasFloatingButton
+          floatingAction={newRunAction}
           data={runs}
           scrollResetKey={runs[0]?.id}
           keyExtractor={(run) => run.id}

@@ -16,6 +16,7 @@ import { ScreenBody } from '@/ui/ScreenBody';
 
 import { CostResultCard } from './CostResultCard';
 import { CostTable } from './CostTable';
+import { RecentRecipes } from './RecentRecipes';
 import { RecipeToolLayout, type RecipeSelection } from './RecipeToolLayout';
 
 type SaveCostButtonProps = { recipe: Recipe; portionCount: number | null; hasFieldError: boolean };
@@ -76,7 +77,7 @@ function CostCalculator({ recipe, onSelect }: RecipeSelection): ReactNode {
           </FlexItem>
         </WrappingRow>
       </Card>
-      {recipe && <CostTable recipe={recipe} />}
+      {recipe ? <CostTable recipe={recipe} /> : <RecentRecipes onSelect={onSelect} />}
     </ScreenBody>
   );
 }

@@ -89,4 +89,6 @@ export const CostTable = memo(function CostTable({ recipe }: { recipe: Recipe })
   );
 });
 
-const styles = StyleSheet.create({ price: { flexDirection: 'row', alignItems: 'center', gap: 8 } });
+const styles = StyleSheet.create({
+  price: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -2 },
+});

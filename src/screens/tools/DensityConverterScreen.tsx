@@ -91,7 +91,7 @@ export function DensityConverterScreen(): ReactNode {
             name="density"
             kind="density"
             label="Density"
-            hint="To find it, weigh 100 ml in grams and divide by 100."
+            hint="Weigh 100 ml and divide the grams by 100."
           />
           <Button
             layout="compact"

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { openRun, openRunList } from '@/hooks/navigation';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
 import { useLatestActiveRun } from '@/state/queries';
 import { Bowl } from '@/ui/Bowl';
 import { Button } from '@/ui/Button';
@@ -12,6 +13,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
 export function MixSheetsCard(): ReactNode {
+  const isNarrow = useIsWindowNarrow();
   const run = useLatestActiveRun();
   const action = run
     ? {
@@ -34,7 +36,7 @@ export function MixSheetsCard(): ReactNode {
               Split a big batch into even mixes.
             </Text>
           </FlexItem>
-          <Bowl width={56} fillRatio={0.72} />
+          {!isNarrow && <Bowl width={56} fillRatio={0.72} />}
         </Row>
       </FlatPressable>
       <Button layout="compact" variant="accent" {...action} />

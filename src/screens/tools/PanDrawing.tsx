@@ -5,7 +5,7 @@ import { Rect, Svg, type RectProps } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 import { getPanBounds, type Pan, type PanPair } from '@/lib/pan';
 
-const DRAWING_HEIGHT = 80;
+const DRAWING_HEIGHT = 78;
 const STROKE_WIDTH = 2.5;
 const CORNER_RADIUS = 6;
 

@@ -16,6 +16,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ScreenBody } from '@/ui/ScreenBody';
 
+import { RecentRecipes } from './RecentRecipes';
 import { RecipeToolLayout, type RecipeSelection } from './RecipeToolLayout';
 
 function YieldPlanner({ recipe, onSelect }: RecipeSelection): ReactNode {
@@ -69,6 +70,7 @@ function YieldPlanner({ recipe, onSelect }: RecipeSelection): ReactNode {
           <PortionFields />
         </FormProvider>
       </Card>
+      {!recipe && <RecentRecipes onSelect={onSelect} />}
       {recipe && (
         <FormulaTable ingredients={recipe.ingredients} scaledIngredients={scaled?.ingredients} />
       )}
