@@ -3,14 +3,21 @@
 import type { Services } from '@/state/services';
 import { openStore } from '@/storage/store';
 import { del, get, set } from 'idb-keyval';
-import initSqlJs, { type SqlJsStatic } from 'sql.js';
+import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { PreviewOptions } from './previewOptions';
 import { createSampleData } from './sampleData';
-import { adaptSqlJsDatabase, exportDatabaseFile } from './sqlJsDatabase';
+import { adaptSqlJsDatabase } from './sqlJsDatabase';
 
 const STORAGE_KEY = 'evenbatch.db';
+
+/** `export` reopens the connection, which resets its pragmas. */
+function exportDatabaseFile(database: Database): Uint8Array {
+  const bytes = database.export();
+  database.exec('PRAGMA foreign_keys = ON');
+  return bytes;
+}
 
 function createSampleFile(
   sqlJs: SqlJsStatic,

@@ -44,10 +44,3 @@ export function adaptSqlJsDatabase(
     },
   };
 }
-
-/** `export` reopens the connection, which resets its pragmas. */
-export function exportDatabaseFile(database: Database): Uint8Array {
-  const bytes = database.export();
-  database.exec('PRAGMA foreign_keys = ON');
-  return bytes;
-}

@@ -86,9 +86,12 @@ export function parseDecimalInput(
   text: string,
   kind: DecimalKind,
   locale: string,
+  overrides?: Pick<DecimalRules, 'allowsFractions'>,
 ): DecimalInputResult {
-  const rules = getDecimalRules(kind);
-  const input = normalizeInput(text);
+  const rules = { ...getDecimalRules(kind), ...overrides };
+  const input = normalizeInput(text)
+    .replace(rules.symbolPattern ?? '', ' ')
+    .trim();
   if (input === '') return refuseInput('blank', 'Enter a number.');
   if (input.length > MAX_INPUT_LENGTH) return refuseInput('notANumber', 'Enter a shorter number.');
   if (/^[-+−–]/.test(input)) return refuseInput('signed', 'Leave out the plus or minus sign.');

@@ -8,6 +8,8 @@ export type DecimalRules = {
   unit: string;
   /** Matches the lowercase unit text that may follow the number. */
   unitPattern: RegExp;
+  /** Matches a symbol that is dropped before parsing, such as a currency sign. */
+  symbolPattern?: RegExp;
   /**
    * How to read a single mark before exactly three digits, as in `1,500`. The two `thousands`
    * policies read it as a group separator when the locale groups with that mark.
@@ -99,6 +101,7 @@ const RULES_BY_KIND = {
     ...DECIMAL_DEFAULTS,
     unit: '',
     unitPattern: /^(per |\/ ?)kg$/,
+    symbolPattern: /[$€£¥₹₽]/,
     threeDigitPolicy: 'thousandsOrDecimal',
     allowsZero: true,
     maximum: MAX_PRICE,
@@ -111,7 +114,13 @@ const RULES_BY_KIND = {
     maximum: MAX_GRAMS_PER_MILLILITER,
     maxDecimalCount: 4,
   },
-  multiplier: { ...DECIMAL_DEFAULTS, unit: '×', unitPattern: /^[x×]$/, maximum: 100_000 },
+  multiplier: {
+    ...DECIMAL_DEFAULTS,
+    unit: '×',
+    unitPattern: /^[x×]$/,
+    symbolPattern: /^[x×]/,
+    maximum: 100_000,
+  },
   percent: { ...DECIMAL_DEFAULTS, unit: '%', unitPattern: /^%$/, maximum: 10_000 },
 } satisfies Record<string, DecimalRules>;
 

@@ -37,7 +37,8 @@ const LIST_MARKER_PATTERN =
   /^\s*(?:(?:[-–—*+•·◦▪●○‣▢☐□✓✔>]|\[[ x]?\]|\d{1,2}\)|\d{1,2}\.(?!\d))\s*)+/i;
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const RULE_PATTERN = /^[\s|:;,"=_*•–—-]*$/;
-const HEADING_PATTERN = /^#+\s|:\**$|^\*\*[^*]+\*\*$|^(?:ingr[eé]dients?|zutaten)$/i;
+const HEADING_PATTERN = /^(?:#+\s.*|\D.*:|ingr[eé]dients?|zutaten)[\s;,|]*$/i;
+const BOLD_HEADING_PATTERN = /^\s*\*\*[^*\d]+\*\*\s*$/;
 const TOTAL_PATTERN =
   /^[\s|"]*(?:(?:grand |sub-?)?total[es]?|sum|summe|gesamt\w*|итого|всего|yields?|makes|serves)(?![a-zа-я])/i;
 
@@ -73,17 +74,14 @@ function parseListLine(
   if (line.length > MAX_PARSED_LINE_LENGTH)
     return { name: line, milligrams: null, isUnitAssumed: false };
   const text = removeFormatting(line);
-  if (RULE_PATTERN.test(text) || TOTAL_PATTERN.test(text)) return null;
+  const isHeading = HEADING_PATTERN.test(text.trim()) || BOLD_HEADING_PATTERN.test(line);
+  if (isHeading || RULE_PATTERN.test(text) || TOTAL_PATTERN.test(text)) return null;
 
   const rowHeader = header && text.includes(header.delimiter) ? header : null;
   const delimiter = rowHeader?.delimiter ?? findDelimiter(text);
-  const ingredient =
-    delimiter === null
-      ? parseProseLine(text.trim(), locale)
-      : parseTableRow(splitCells(text, delimiter), rowHeader, locale);
-  const isHeading =
-    ingredient.milligrams === null && HEADING_PATTERN.test(line.replace(/[\s;,|]+$/, '').trim());
-  return isHeading ? null : ingredient;
+  return delimiter === null
+    ? parseProseLine(text.trim(), locale)
+    : parseTableRow(splitCells(text, delimiter), rowHeader, locale);
 }
 
 export function parseIngredientList(

@@ -24,6 +24,9 @@ export const NON_MASS_UNITS =
 /** Cookbooks round their conversions, as in "25 g/1 oz". A larger gap means two separate weights. */
 const MAX_CONVERSION_ERROR_RATIO = 0.3;
 
+/** Any other pair of numbers around a slash, such as "10/12 g", is a choice and not a fraction. */
+const COMMON_FRACTION_PATTERN = /[¼-¾⅐-⅞]|\b(?:1[/⁄]2|[12][/⁄]3|[13][/⁄]4|[1357][/⁄](?:8|16))\b/;
+
 export function findMassUnit(word: string): MassUnit | null {
   const unitText = word.trim().toLowerCase().replace(/\.$/, '');
   return MASS_UNITS.find((unit) => getDecimalRules(unit).unitPattern.test(unitText)) ?? null;
@@ -34,7 +37,9 @@ export function parsePastedWeight(
   unit: MassUnit,
   locale: string,
 ): PastedWeight {
-  const amount = parseDecimalInput(numberText, unit, locale);
+  const amount = parseDecimalInput(numberText, unit, locale, {
+    allowsFractions: COMMON_FRACTION_PATTERN.test(numberText),
+  });
   return { unit, milligrams: amount.ok ? amount.value * MILLIGRAMS_PER_UNIT[unit] : null };
 }
 
@@ -46,7 +51,8 @@ function isMetric({ unit }: PastedWeight): boolean {
 export function resolveWeights(weights: readonly PastedWeight[]): number | null {
   const preferredWeight = weights.find(isMetric) ?? weights[0];
   const milligrams = preferredWeight?.milligrams;
-  if (!preferredWeight || !milligrams) return null;
+  const repeatsUnit = new Set(weights.map((weight) => weight.unit)).size < weights.length;
+  if (!preferredWeight || !milligrams || repeatsUnit) return null;
 
   const areEquivalent = weights.every((weight) => {
     if (weight.milligrams === null) return false;

@@ -12,7 +12,7 @@ const PARENTHESES_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
 const WORD_PATTERN = /[^\s\d¼-¾⅐-⅞.,;'’/⁄~≈=%()[\]-]+/g;
 const AMOUNT_WORD_PATTERN = new RegExp(`^(?:${NON_MASS_UNITS}|about|approx|ca|total)$`, 'i');
 /** A flour grade directly before another number, as in "T65 800 g" or "Type 550 - 500 g". */
-const FLOUR_GRADE_PATTERN = /\b(?:[tw]|type? ?|tipo ?)\d+(?=[\s–-]+\d)/gi;
+const FLOUR_GRADE_PATTERN = /\b(?:[tw]|type? ?|tipo ?)\d+(?=[\s,–-]+\d)/gi;
 /** Amounts that need arithmetic: "50 g each", "2 (400 g) cans", "50 g x 2", "200 g + 2 tbsp". */
 const ARITHMETIC_PATTERN =
   /\b(?:each|apiece|per|je)\b|^\d+\s*\(|(?:[\s(]x|[×+@]|\splus)\s*\d|^\d+\s*[x×]\s|\/\s*kg\b/i;

@@ -17,6 +17,8 @@ export type TableHeader = {
 const NAME_HEADING_PATTERN = /^(ingr[eé]dient\w*( name)?|name|item|zutat(en)?|ингредиент\S*)$/i;
 const WEIGHT_HEADING_PATTERN = /^(weight|wt|mass|metric|gewicht|poids|peso|вес)(?![a-zа-я])/i;
 const AMOUNT_HEADING_PATTERN = /^(amount|qty|quantit[yéà]|menge|cantidad|количество)(?![a-z])/i;
+/** A batch multiple in a heading, as in "2x" or "× 3". */
+const MULTIPLE_PATTERN = /\d+\s*[x×]|[x×]\s*\d+/g;
 const UNIT_HEADING_PATTERN = /^(units?|uom|einheit|unité)$/i;
 const NON_MASS_HEADING_PATTERN = new RegExp(`%|[\\s([_](?:${NON_MASS_UNITS})[)\\]]?$`, 'i');
 
@@ -63,18 +65,27 @@ function findWeightIndex(headings: readonly string[]): number {
   return indexesByPriority.find((index) => index !== -1) ?? -1;
 }
 
-function isHeading(cell: string): boolean {
+function isHeaderRow(cells: readonly string[]): boolean {
   const patterns = [NAME_HEADING_PATTERN, WEIGHT_HEADING_PATTERN, AMOUNT_HEADING_PATTERN];
-  const hasUnitInBrackets = /^\D+[)\]]$/.test(cell) && findHeadingUnit(cell) !== null;
-  return hasUnitInBrackets || patterns.some((pattern) => pattern.test(cell));
+  const hasAmount = cells.some((cell) => /[\d¼-¾⅐-⅞]/.test(cell.replace(MULTIPLE_PATTERN, '')));
+  const hasKeyword = cells.some((cell) => patterns.some((pattern) => pattern.test(cell)));
+  // "Dough, kg" is a header, while "Salt, , kg" is an ingredient whose amount is missing.
+  const valueCells = cells.slice(1);
+  const unitIndex = valueCells.findIndex((cell) => findHeadingUnit(cell) !== null);
+  const hasUnitHeading = unitIndex !== -1 && !valueCells.slice(0, unitIndex).includes('');
+  return cells.length > 1 && !hasAmount && (hasKeyword || hasUnitHeading);
 }
 
 /** Returns null when `line` is not a header row. */
 export function parseTableHeader(line: string): TableHeader | null {
-  const delimiter = findDelimiter(line) ?? ',';
-  const headings = splitCells(line, delimiter);
-  const hasAmount = headings.some((heading) => /^[\d.,]+(?![\d.,]|\s*[x×])/.test(heading));
-  if (headings.length < 2 || hasAmount || !headings.some(isHeading)) return null;
+  // A lone "Weight (kg)" is a header whose empty first cell was trimmed.
+  const row =
+    findDelimiter(line) === null && !line.includes(',') && WEIGHT_HEADING_PATTERN.test(line)
+      ? `\t${line}`
+      : line;
+  const delimiter = findDelimiter(row) ?? ',';
+  const headings = splitCells(row, delimiter);
+  if (!isHeaderRow(headings)) return null;
 
   const weightIndex = findWeightIndex(headings);
   const units = headings.map(findHeadingUnit);

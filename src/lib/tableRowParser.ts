@@ -9,6 +9,7 @@ import {
 } from './pastedWeight';
 import { parseProseLine } from './proseLineParser';
 import type { TableHeader } from './tableHeaderParser';
+import type { MassUnit } from './weight';
 import { findWeightMentions } from './weightMentions';
 
 type RowWeight = Omit<PastedIngredient, 'name'>;
@@ -16,7 +17,7 @@ type RowWeight = Omit<PastedIngredient, 'name'>;
 const NO_WEIGHT: RowWeight = { milligrams: null, isUnitAssumed: false };
 const NUMBER_CELL_PATTERN = /^[-+.,]?[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞.,'’/⁄\s–-]*$/;
 const NON_MASS_CELL_PATTERN = new RegExp(`^[\\d¼-¾⅐-⅞.,/⁄\\s–-]*(?:${NON_MASS_UNITS}|%)\\.?$`, 'i');
-const COUNTED_ITEM_PATTERN = /^(?:eggs?|large|medium|small)$/i;
+const COUNTED_ITEM_PATTERN = /^(?:eggs?|large|medium|small)\b/i;
 
 function isWeightCell(cell: string, locale: string): boolean {
   return /^[.,]?[\d¼-¾⅐-⅞]/.test(cell) && parseProseLine(cell, locale).name === '';
@@ -39,15 +40,8 @@ function attachUnits(cells: readonly string[], header: TableHeader | null): stri
   return mergedCells;
 }
 
-function readNumberCell(
-  cells: readonly string[],
-  index: number,
-  header: TableHeader | null,
-  locale: string,
-): RowWeight {
-  const unit = header?.unit ?? null;
-  if (unit === null && COUNTED_ITEM_PATTERN.test(cells[index + 1] ?? '')) return NO_WEIGHT;
-  const milligrams = resolveWeights([parsePastedWeight(cells[index] ?? '', unit ?? 'g', locale)]);
+function readNumberCell(cell: string, unit: MassUnit | null, locale: string): RowWeight {
+  const milligrams = resolveWeights([parsePastedWeight(cell, unit ?? 'g', locale)]);
   return { milligrams, isUnitAssumed: milligrams !== null && unit === null };
 }
 
@@ -68,7 +62,7 @@ function readWeightUnderHeader(
   if (header.weightIndex === -1) return readWeightCells(cells, locale);
   const cell = cells[header.weightIndex] ?? '';
   if (!NUMBER_CELL_PATTERN.test(cell)) return readWeightCells([cell], locale);
-  return readNumberCell(cells, header.weightIndex, header, locale);
+  return readNumberCell(cell, header.unit, locale);
 }
 
 function readWeightWithoutHeader(
@@ -85,7 +79,11 @@ function readWeightWithoutHeader(
   );
   const [numberIndex] = numberIndexes;
   if (numberIndex === undefined || numberIndexes.length > 1) return NO_WEIGHT;
-  return readNumberCell(cells, numberIndex, null, locale);
+  // An unknown word after the number is its unit, as in "Garlic, 3, cloves".
+  const nextCell = cells[numberIndex + 1] ?? '';
+  const isCount =
+    numberIndex + 1 === nameIndex ? COUNTED_ITEM_PATTERN.test(nextCell) : /^\D/.test(nextCell);
+  return isCount ? NO_WEIGHT : readNumberCell(cells[numberIndex] ?? '', null, locale);
 }
 
 export function parseTableRow(
