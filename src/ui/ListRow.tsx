@@ -55,8 +55,7 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <FlatPressable
-      aria-label={title}
-      accessibilityHint={detail}
+      aria-label={detail === undefined ? title : `${title}, ${detail}`}
       onPress={() => onPress()}
       style={styles.row}
       {...accessibilityProps}

@@ -1,8 +1,8 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { MAX_NOTE_LENGTH } from '@/lib/limits';
 import type { MixKey } from '@/lib/run';
-import { useWrite } from '@/state/useWrite';
+import { useAutosavedText } from '@/state/useAutosavedText';
 import { MultilineField } from '@/ui/MultilineField';
 
 import { UnsavedNotice } from './UnsavedNotice';
@@ -12,14 +12,11 @@ export const MixNoteField = memo(function MixNoteField({
   storedText,
   ...mixKey
 }: MixKey & { storedText: string }): ReactNode {
-  const runWrite = useWrite();
-  const [text, setText] = useState(storedText);
-  const [isUnsaved, setIsUnsaved] = useState(false);
-
-  function saveText(newText: string): void {
-    setText(newText);
-    setIsUnsaved(!runWrite((store) => store.mixes.setMixNote(mixKey, newText)).ok);
-  }
+  const { text, isUnsaved, saveText } = useAutosavedText(
+    `${mixKey.runId}/${mixKey.mixIndex}/note`,
+    storedText,
+    (store, newText) => store.mixes.setMixNote(mixKey, newText),
+  );
 
   return (
     <>

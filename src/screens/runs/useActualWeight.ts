@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { parseGramInput } from '@/lib/decimalInput';
-import { getValueOrNull } from '@/lib/result';
+import { createSuccess, type Result } from '@/lib/result';
 import type { MixItemKey } from '@/lib/run';
 import { useFormatter } from '@/state/settings';
-import { useWrite } from '@/state/useWrite';
+import { useAutosavedText } from '@/state/useAutosavedText';
 
 type ActualWeight = {
   fieldProps: {
@@ -13,10 +13,17 @@ type ActualWeight = {
     onChangeText: (text: string) => void;
     onBlur: () => void;
   };
-  /** True after a failed write, until a later one succeeds. */
   isUnsaved: boolean;
   retrySave: () => void;
 };
+
+/** Blank text is valid and clears the weight. */
+function parseActualWeight(
+  text: string,
+  locale: string,
+): Result<number | null, { message: string }> {
+  return text.trim() === '' ? createSuccess(null) : parseGramInput(text, locale, 'actualGrams');
+}
 
 /**
  * Saves each valid keystroke of an actual weight. Invalid text restores the value from before the
@@ -27,32 +34,31 @@ export function useActualWeight(
   storedMilligrams: number | null,
 ): ActualWeight {
   const { formatGramInput, locale } = useFormatter();
-  const runWrite = useWrite();
-  const [text, setText] = useState(() =>
-    storedMilligrams === null ? '' : formatGramInput(storedMilligrams, 'tenths'),
-  );
-  const [error, setError] = useState<string>();
-  const [isUnsaved, setIsUnsaved] = useState(false);
   const milligramsBeforeEditRef = useRef(storedMilligrams);
-
-  function saveMilligrams(milligrams: number | null): void {
-    setIsUnsaved(!runWrite((store) => store.mixes.setActualWeight(itemKey, milligrams)).ok);
-  }
-
-  function saveText(newText: string): void {
-    const weight = parseGramInput(newText, locale, 'actualGrams');
-    const isInvalid = !weight.ok && weight.error.code !== 'blank';
-    setText(newText);
-    setError(isInvalid ? weight.error.message : undefined);
-    saveMilligrams(isInvalid ? milligramsBeforeEditRef.current : getValueOrNull(weight));
-  }
+  const { text, isUnsaved, saveText } = useAutosavedText(
+    `${itemKey.runId}/${itemKey.mixIndex}/${itemKey.ingredientIndex}`,
+    storedMilligrams === null ? '' : formatGramInput(storedMilligrams, 'tenths'),
+    (store, newText) => {
+      const newWeight = parseActualWeight(newText, locale);
+      store.mixes.setActualWeight(
+        itemKey,
+        newWeight.ok ? newWeight.value : milligramsBeforeEditRef.current,
+      );
+    },
+  );
+  const weight = parseActualWeight(text, locale);
 
   function endEdit(): void {
     if (!isUnsaved) milligramsBeforeEditRef.current = storedMilligrams;
   }
 
   return {
-    fieldProps: { value: text, error, onChangeText: saveText, onBlur: endEdit },
+    fieldProps: {
+      value: text,
+      error: weight.ok ? undefined : weight.error.message,
+      onChangeText: saveText,
+      onBlur: endEdit,
+    },
     isUnsaved,
     retrySave: () => saveText(text),
   };

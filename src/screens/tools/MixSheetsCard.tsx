@@ -12,6 +12,8 @@ import { FlexItem, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
+const DESCRIPTION = 'Split a big batch into even mixes.';
+
 export function MixSheetsCard(): ReactNode {
   const isNarrow = useIsWindowNarrow();
   const run = useLatestActiveRun();
@@ -23,7 +25,7 @@ export function MixSheetsCard(): ReactNode {
     : { label: 'Open Mix Sheets', onPress: openRunList };
   return (
     <Card variant="primary">
-      <FlatPressable aria-label="Mix Sheets" onPress={openRunList}>
+      <FlatPressable aria-label={`Mix Sheets, ${DESCRIPTION}`} onPress={openRunList}>
         <Row>
           <FlexItem>
             <Row gap={4}>
@@ -33,7 +35,7 @@ export function MixSheetsCard(): ReactNode {
               <Icon glyph={ChevronRight} color="onPrimary" strokeWidth={2.8} />
             </Row>
             <Text variant="small" color="onPrimary">
-              Split a big batch into even mixes.
+              {DESCRIPTION}
             </Text>
           </FlexItem>
           {!isNarrow && <Bowl width={56} fillRatio={0.72} />}
