@@ -18,6 +18,30 @@ const ALLOWED_IMPORTS = {
   'src/lib/**': ['lib'],
 };
 
+/** Code that works in the browser preview and in Node, but fails or misbehaves on a phone. */
+const PHONE_SYNTAX_RESTRICTIONS = [
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name!=/^(NumberFormat|DateTimeFormat|Collator)$/]",
+    message: 'Hermes implements only Intl.NumberFormat, Intl.DateTimeFormat and Intl.Collator.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name=/^(formatToParts|formatRange|toSorted|groupBy|fromAsync)$/]',
+    message: 'This method is not available in Hermes on both platforms.',
+  },
+  {
+    selector: 'Property[key.name=/^(signDisplay|notation|roundingMode)$/]',
+    message: 'Hermes on iOS does not support this Intl.NumberFormat option.',
+  },
+  { selector: "Literal[value='web']", message: 'Pass a stand-in from dev/index.tsx instead.' },
+  {
+    selector:
+      "JSXOpeningElement[name.name='Pressable']:not(:has(JSXAttribute[name.name=/^(role|aria-hidden)$/]))",
+    message: 'A Pressable needs a role for screen readers.',
+  },
+];
+
 function createImportRule([files, allowedModules]) {
   const patterns = [
     {
@@ -76,6 +100,21 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['src/**', 'app/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'window',
+        'document',
+        'navigator',
+        'localStorage',
+        'fetch',
+      ],
+      'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RESTRICTIONS],
+    },
+  },
   ...Object.entries(ALLOWED_IMPORTS).map(createImportRule),
   {
     files: ['dev/**'],
