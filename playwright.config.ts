@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: 'benchmark/report.ts', timeout: 0 },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {

@@ -1,0 +1,42 @@
+import { expect, test, type Page } from '@playwright/test';
+import axeCore from 'axe-core';
+
+import { findClippedText, findSmallTouchAreas } from './layoutDefects';
+import { SCENES } from './scenes/allScenes';
+import { openScene, waitForAnimations } from './scenes/scene';
+
+declare const axe: typeof axeCore;
+
+async function findAxeViolations(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await waitForAnimations(page);
+  const { violations } = await page.evaluate(() => axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
+}
+
+async function findClippedTextAt(page: Page, width: number) {
+  await page.setViewportSize({ width, height: 844 });
+  await waitForAnimations(page);
+  return page.evaluate(findClippedText);
+}
+
+for (const [sceneName, scene] of Object.entries(SCENES)) {
+  test(`${sceneName} has no accessibility defect`, async ({ page }) => {
+    await openScene(page, scene);
+    await page.addScriptTag({ content: axeCore.source });
+    expect([
+      ...(await findAxeViolations(page, 'light')),
+      ...(await findAxeViolations(page, 'dark')),
+      ...(await findClippedTextAt(page, 390)),
+      ...(await findClippedTextAt(page, 320)),
+      ...(await page.evaluate(findSmallTouchAreas)),
+    ]).toEqual([]);
+  });
+
+  test(`${sceneName} clips no text at a font scale of 200%`, async ({ page }) => {
+    await openScene(page, scene, 'fontScale=2');
+    expect(await findClippedTextAt(page, 390)).toEqual([]);
+  });
+}
