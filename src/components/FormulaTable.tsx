@@ -1,5 +1,5 @@
 import Wheat from 'lucide-react-native/icons/wheat';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -35,6 +35,7 @@ export function FormulaTable({ ingredients, scaledIngredients }: FormulaTablePro
   const formatter = useFormatter();
   const { textStyles } = useTheme();
   const isNarrow = useIsWindowNarrow();
+  const proportions = useMemo(() => ingredients.map((item) => item.milligrams), [ingredients]);
   const weights = (scaledIngredients ?? ingredients).map((ingredient) => ingredient.milligrams);
   const percentTexts = scaledIngredients ? [] : formatPercentColumn(ingredients, formatter);
   const hasPercentColumn = percentTexts.some((text) => text !== '');
@@ -54,7 +55,7 @@ export function FormulaTable({ ingredients, scaledIngredients }: FormulaTablePro
         <TableHeading
           title="Formula"
           columnLabel={scaledIngredients ? 'Original · Scaled' : percentLabel}
-          barValues={weights}
+          barValues={proportions}
         />
         {ingredients.map(({ name, milligrams, isFlour }, index) => {
           const scaled = scaledIngredients?.[index];

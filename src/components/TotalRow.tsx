@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import { SPACING } from '@/theme';
@@ -10,7 +10,10 @@ import { WeightText } from './WeightText';
 type TotalRowProps = { label: string; milligrams: number; leadsWithGrams?: boolean };
 
 /** The last row of a table of weights. */
-export function TotalRow({ label, ...weightProps }: TotalRowProps): ReactNode {
+export const TotalRow = memo(function TotalRow({
+  label,
+  ...weightProps
+}: TotalRowProps): ReactNode {
   const styles = useStyles();
   return (
     <JustifiedRow accessible style={styles.row}>
@@ -18,7 +21,7 @@ export function TotalRow({ label, ...weightProps }: TotalRowProps): ReactNode {
       <WeightText {...weightProps} />
     </JustifiedRow>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/state/settings';
@@ -12,7 +12,7 @@ type WeightTextProps = {
 };
 
 /** A read-only weight at the end of a row. It never shrinks or wraps. */
-export function WeightText({
+export const WeightText = memo(function WeightText({
   milligrams,
   leadsWithGrams = false,
   isSecondary = false,
@@ -34,6 +34,6 @@ export function WeightText({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { alignItems: 'flex-end', marginLeft: 'auto' } });

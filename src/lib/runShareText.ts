@@ -1,7 +1,7 @@
 // The full sheet as plain text. Chat apps use proportional fonts, so nothing is aligned in columns.
 
 import type { Formatter } from './formatter';
-import { sumTargetMilligrams, type Mix, type MixItem, type Run, type RunIngredient } from './run';
+import { sumTargetMilligrams, type Mix, type MixItem, type Run } from './run';
 import {
   formatDifference,
   formatMixCount,
@@ -33,25 +33,25 @@ function formatTotalLines(run: Run, mixes: readonly Mix[], formatter: Formatter)
   return ['Run totals', ...ingredientLines];
 }
 
-function formatItemLine(
-  { name, targetMilligrams }: RunIngredient,
-  item: MixItem | undefined,
-  formatter: Formatter,
-): string {
-  const line = `${item?.addedAt ? '[x]' : '[ ]'} ${name}: ${formatSheetWeight(targetMilligrams, formatter)}`;
+type Target = { text: string; milligrams: number };
+
+function formatItemLine(target: Target, item: MixItem | undefined, formatter: Formatter): string {
+  const line = `${item?.addedAt ? '[x]' : '[ ]'} ${target.text}`;
   const actualMilligrams = item?.actualMilligrams ?? null;
   if (actualMilligrams === null) return line;
-  const differenceText = formatDifference(actualMilligrams, targetMilligrams, formatter);
+  const differenceText = formatDifference(actualMilligrams, target.milligrams, formatter);
   return `${line}, actual ${formatter.formatGrams(actualMilligrams, 'tenths')} (${differenceText})`;
 }
 
 export function formatRunShareText(run: Run, mixes: readonly Mix[], formatter: Formatter): string {
   const sumText = formatSheetWeight(sumTargetMilligrams(run.ingredients), formatter);
+  const targets = run.ingredients.map(({ name, targetMilligrams }) => ({
+    text: `${name}: ${formatSheetWeight(targetMilligrams, formatter)}`,
+    milligrams: targetMilligrams,
+  }));
   const mixSections = mixes.map((mix, mixIndex) => [
     `Mix ${mixIndex + 1} of ${run.mixCount}`,
-    ...run.ingredients.map((ingredient, index) =>
-      formatItemLine(ingredient, mix.items[index], formatter),
-    ),
+    ...targets.map((target, index) => formatItemLine(target, mix.items[index], formatter)),
     `Mix unbaked weight: ${sumText}`,
     ...(mix.note.trim() === '' ? [] : [`Notes: ${mix.note.trim()}`]),
   ]);

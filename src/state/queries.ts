@@ -12,7 +12,7 @@ import { useStoreQuery } from './store';
 
 type PagedList<Item> = { items: Item[]; loadMoreItems: () => void };
 
-const INITIAL_ITEM_LIMIT = 24;
+const INITIAL_ITEM_LIMIT = 16;
 
 /** Reads the start of a list, and doubles the limit each time the end is reached. */
 function usePagedList<Item>(query: (store: Store, limit: number) => Item[]): PagedList<Item> {
@@ -60,8 +60,12 @@ export function useHistoryCount(): number {
   return useStoreQuery(useCallback((store) => store.history.countEntries(), []));
 }
 
-export function useRunList(): Run[] {
-  return useStoreQuery(useCallback((store) => store.runs.listRuns(), []));
+export function useRunList(): PagedList<Run> {
+  return usePagedList(useCallback((store, limit) => store.runs.listRuns(limit), []));
+}
+
+export function useRunCount(): number {
+  return useStoreQuery(useCallback((store) => store.runs.countRuns(), []));
 }
 
 export function useActiveRunCount(): number {
@@ -77,7 +81,7 @@ export function useAllMixes(run: Run): Mix[] {
 }
 
 /** `mixesByIndex` holds the current mix and the mixes on either side of it. */
-export type MixSheetData = { run: Run; mixesByIndex: Map<number, Mix> };
+export type MixSheetData = { run: Run; mixesByIndex: Record<number, Mix> };
 
 function queryMixSheet(store: Store, runId: string): MixSheetData | null {
   const run = store.runs.getRun(runId);
@@ -85,7 +89,10 @@ function queryMixSheet(store: Store, runId: string): MixSheetData | null {
   const firstIndex = Math.max(run.currentMixIndex - 1, 0);
   const lastIndex = Math.min(run.currentMixIndex + 1, run.mixCount - 1);
   const mixes = store.mixes.listMixes(run, { firstIndex, lastIndex });
-  return { run, mixesByIndex: new Map(mixes.map((mix, offset) => [firstIndex + offset, mix])) };
+  return {
+    run,
+    mixesByIndex: Object.fromEntries(mixes.map((mix, offset) => [firstIndex + offset, mix])),
+  };
 }
 
 export function useMixSheetData(runId: string): MixSheetData | null {

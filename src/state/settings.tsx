@@ -6,21 +6,27 @@ import type { Store } from '@/storage/store';
 
 import { useServices } from './services';
 import { useStoreQuery } from './store';
+import { useRequiredContext } from './useRequiredContext';
 
 const UserSettingsContext = createContext<Settings>(DEFAULT_SETTINGS);
+const FormatterContext = createContext<Formatter | null>(null);
 
 function querySettings(store: Store): Settings {
   return store.settings.getSettings();
 }
 
 export function UserSettingsProvider({ children }: PropsWithChildren): ReactNode {
-  const { displayUnit, appearance, hasLargeControls, hasHaptics } = useStoreQuery(querySettings);
-  // Memoized by value, so that an unrelated commit does not render every consumer again.
-  const settings = useMemo(
-    () => ({ displayUnit, appearance, hasLargeControls, hasHaptics }),
-    [displayUnit, appearance, hasLargeControls, hasHaptics],
+  const settings = useStoreQuery(querySettings);
+  const { locale } = useServices();
+  const formatter = useMemo(
+    () => createFormatter(locale, settings.displayUnit),
+    [locale, settings.displayUnit],
   );
-  return <UserSettingsContext value={settings}>{children}</UserSettingsContext>;
+  return (
+    <UserSettingsContext value={settings}>
+      <FormatterContext value={formatter}>{children}</FormatterContext>
+    </UserSettingsContext>
+  );
 }
 
 export function useUserSettings(): Settings {
@@ -28,7 +34,5 @@ export function useUserSettings(): Settings {
 }
 
 export function useFormatter(): Formatter {
-  const { locale } = useServices();
-  const { displayUnit } = useUserSettings();
-  return useMemo(() => createFormatter(locale, displayUnit), [locale, displayUnit]);
+  return useRequiredContext(FormatterContext, 'FormatterContext');
 }

@@ -1,13 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import {
   createContext,
-  useMemo,
   useState,
   useSyncExternalStore,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 
+import { shareStructure } from '@/lib/structuralSharing';
 import { openStore, type Store } from '@/storage/store';
 
 import { useServices } from './services';
@@ -32,12 +32,21 @@ function skipSubscription(): () => void {
 
 /**
  * Runs `query`, and runs it again after each commit. `query` must be referentially stable.
- * An unfocused screen updates when it regains focus, so a tick queries only the Mix sheet.
+ * Unchanged parts of the result keep their identity, so `memo` skips them. An unfocused screen
+ * updates when it regains focus, so a tick queries only the Mix sheet.
  */
 export function useStoreQuery<Value>(query: (store: Store) => Value): Value {
   const store = useStore();
-  const subscribe = useIsFocused() ? store.subscribeToCommits : skipSubscription;
-  const commitCount = useSyncExternalStore(subscribe, store.getCommitCount);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- commitCount invalidates the result
-  return useMemo(() => query(store), [query, store, commitCount]);
+  const isFocused = useIsFocused();
+  const commitCount = useSyncExternalStore(
+    isFocused ? store.subscribeToCommits : skipSubscription,
+    store.getCommitCount,
+  );
+  const [result, setResult] = useState(() => ({ query, commitCount, value: query(store) }));
+
+  const isStale = result.query !== query || (isFocused && result.commitCount !== commitCount);
+  if (!isStale) return result.value;
+  const value = shareStructure(result.value, query(store));
+  setResult({ query, commitCount, value });
+  return value;
 }

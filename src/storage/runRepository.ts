@@ -18,8 +18,8 @@ type DeviceState = {
 export type RunRepository = {
   countRuns: () => number;
   countActiveRuns: () => number;
-  /** Most recently changed first. */
-  listRuns: () => Run[];
+  /** Up to `limit` runs, most recently changed first. */
+  listRuns: (limit: number) => Run[];
   getRun: (runId: string) => Run | null;
   getLatestActiveRun: () => Run | null;
   getDeviceState: () => DeviceState;
@@ -51,9 +51,10 @@ export function createRunRepository(
     return run;
   }
 
-  function findLatestRun(condition: string): Run | null {
-    const idQuery = `SELECT id FROM mix_runs WHERE ${condition} ${NEWEST_FIRST} LIMIT 1`;
-    return selectRuns(connection, `WHERE id = (${idQuery})`)[0] ?? null;
+  /** Selects the ids first, so that ticks are counted only for the runs that are returned. */
+  function selectLatestRuns(condition: string, limit: number): Run[] {
+    const idQuery = `SELECT id FROM mix_runs WHERE ${condition} ${NEWEST_FIRST} LIMIT ?`;
+    return selectRuns(connection, `WHERE id IN (${idQuery}) ${NEWEST_FIRST}`, limit);
   }
 
   function insertDraft(draft: RunDraft, isExample: boolean): string {
@@ -84,8 +85,8 @@ export function createRunRepository(
     getRun,
     countRuns: () => connection.countRows('mix_runs'),
     countActiveRuns: () => selectRows("SELECT id FROM mix_runs WHERE state = 'active'").length,
-    listRuns: () => selectRuns(connection, NEWEST_FIRST),
-    getLatestActiveRun: () => findLatestRun("state = 'active'"),
+    listRuns: (limit) => selectLatestRuns('true', limit),
+    getLatestActiveRun: () => selectLatestRuns("state = 'active'", 1)[0] ?? null,
 
     getDeviceState: () =>
       selectRows<DeviceState>(
@@ -103,7 +104,7 @@ export function createRunRepository(
       }),
 
     loadExampleRun: (draft) =>
-      runTransaction(() => findLatestRun('is_example')?.id ?? insertDraft(draft, true)),
+      runTransaction(() => selectLatestRuns('is_example', 1)[0]?.id ?? insertDraft(draft, true)),
 
     repeatRun: (runId, { replacesOriginal }) =>
       runTransaction(() => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -13,7 +13,11 @@ type BowlProps = {
 };
 
 /** A mixing bowl for use on a primary card. */
-export function Bowl({ width, fillRatio, isAnimated = false }: BowlProps): ReactNode {
+export const Bowl = memo(function Bowl({
+  width,
+  fillRatio,
+  isAnimated = false,
+}: BowlProps): ReactNode {
   const styles = useStyles();
   const transitionStyle = useTransitionStyle();
   const strokeWidth = Math.max(2, Math.round(width / 18));
@@ -43,7 +47,7 @@ export function Bowl({ width, fillRatio, isAnimated = false }: BowlProps): React
       <View style={[styles.base, { width: width * 0.42, height: strokeWidth }]} />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   container: { alignItems: 'center', gap: 2 },

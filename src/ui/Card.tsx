@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, useDeferredValue, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
@@ -14,15 +14,24 @@ export function Card({ variant = 'surface', style, ...props }: CardProps): React
   return <View style={[styles.surface, styles.padded, styles[variant], style]} {...props} />;
 }
 
+const INITIAL_ROW_COUNT = 8;
+
+export const Divider = memo(function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+});
+
 /** A card whose children are edge-to-edge rows with dividers between them. */
 export function DividedCard({ children, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
-  const rows = Children.toArray(children).filter(isValidElement);
+  const allRows = Children.toArray(children).filter(isValidElement);
+  // The first frame has one screen of rows. The rest follow in a background render.
+  const isFullyRendered = useDeferredValue(true, allRows.length <= INITIAL_ROW_COUNT);
+  const rows = isFullyRendered ? allRows : allRows.slice(0, INITIAL_ROW_COUNT);
   return (
     <View style={[styles.surface, styles.clipped]} {...props}>
       {rows.map((row, rowIndex) => (
         <Fragment key={row.key}>
-          {rowIndex > 0 && <View style={styles.divider} />}
+          {rowIndex > 0 && <Divider />}
           {row}
         </Fragment>
       ))}

@@ -5,6 +5,8 @@ import { createStylesHook } from '@/hooks/useTheme';
 import { selectStyles } from '@/lib/selectStyles';
 import { OUTLINE_WIDTH, RADII, SPACING } from '@/theme';
 
+import { Divider } from './Card';
+
 type GroupedItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
 
 /** One row of a virtualized list. Consecutive items together look like a DividedCard. */
@@ -13,7 +15,7 @@ export function GroupedItem({ isFirst, isLast, children }: GroupedItemProps): Re
   return (
     <View style={selectStyles(styles, 'item', { firstItem: isFirst, lastItem: isLast })}>
       {children}
-      {!isLast && <View style={styles.divider} />}
+      {!isLast && <Divider />}
     </View>
   );
 }
@@ -36,5 +38,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
-  divider: { height: 1, backgroundColor: colors.divider },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { createStylesHook } from '@/hooks/useTheme';
 import { selectStyles } from '@/lib/selectStyles';
@@ -16,7 +16,7 @@ type IconButtonProps = IconAction & {
   color?: ColorName;
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   label,
   icon,
   onPress,
@@ -36,7 +36,7 @@ export function IconButton({
       <Icon glyph={icon} color={isDisabled ? 'inputBorder' : color} />
     </RaisedPressable>
   );
-}
+});
 
 export function PlainIconButton({
   label,

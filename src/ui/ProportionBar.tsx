@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -10,7 +10,11 @@ function getSeriesColor({ chartColors }: Theme, seriesIndex: number): string | u
 }
 
 /** One segment for each nonzero value. Decorative: the same figures appear as text beside it. */
-export function ProportionBar({ values }: { values: readonly number[] }): ReactNode {
+export const ProportionBar = memo(function ProportionBar({
+  values,
+}: {
+  values: readonly number[];
+}): ReactNode {
   const theme = useTheme();
   const total = sumNumbers(values);
   return (
@@ -32,7 +36,7 @@ export function ProportionBar({ values }: { values: readonly number[] }): ReactN
       )}
     </View>
   );
-}
+});
 
 /** The legend marker for the segment at `seriesIndex`. */
 export function SeriesDot({ seriesIndex }: { seriesIndex: number }): ReactNode {

@@ -1,6 +1,6 @@
 // The header and rows of a read-only table inside a DividedCard.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isLongName } from '@/lib/textWidth';
@@ -28,42 +28,46 @@ export function TableHeading({ title, columnLabel, barValues }: TableHeadingProp
   );
 }
 
-type TableRowProps = {
+type NameCellProps = {
   name: string;
   nameSuffix?: ReactNode;
   detail?: string;
   /** Shows the color of this segment of the heading's bar. */
   seriesIndex?: number;
-  /** The values. They move below the name when both do not fit on one line. */
-  children: ReactNode;
 };
 
-export function TableRow({
+const NameCell = memo(function NameCell({
   name,
   nameSuffix,
   detail,
   seriesIndex,
+}: NameCellProps): ReactNode {
+  return (
+    <FlexItem basis={isLongName(name) ? MAX_SCREEN_WIDTH : MIN_NAME_WIDTH} style={styles.nameCell}>
+      {seriesIndex !== undefined && <SeriesDot seriesIndex={seriesIndex} />}
+      <FlexItem>
+        <Row gap={5}>
+          <Text variant="bodyBold">{name}</Text>
+          {nameSuffix}
+        </Row>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </FlexItem>
+    </FlexItem>
+  );
+});
+
+/** `children` are the values. They move below the name when both do not fit on one line. */
+export function TableRow({
   children,
-}: TableRowProps): ReactNode {
+  ...nameProps
+}: NameCellProps & { children: ReactNode }): ReactNode {
   return (
     <JustifiedRow style={styles.row}>
-      <FlexItem
-        basis={isLongName(name) ? MAX_SCREEN_WIDTH : MIN_NAME_WIDTH}
-        style={styles.nameCell}
-      >
-        {seriesIndex !== undefined && <SeriesDot seriesIndex={seriesIndex} />}
-        <FlexItem>
-          <Row gap={5}>
-            <Text variant="bodyBold">{name}</Text>
-            {nameSuffix}
-          </Row>
-          {detail !== undefined && (
-            <Text variant="caption" color="textSecondary">
-              {detail}
-            </Text>
-          )}
-        </FlexItem>
-      </FlexItem>
+      <NameCell {...nameProps} />
       <View style={styles.valueCells}>{children}</View>
     </JustifiedRow>
   );

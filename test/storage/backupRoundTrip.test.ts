@@ -60,13 +60,13 @@ test('export, clear and restore loses nothing', () => {
           store.mixes.setActualWeight({ runId, mixIndex: 0, ingredientIndex: 0 }, actual);
           store.mixes.setMixNote({ runId, mixIndex: 0 }, note);
         }
-        const expectedState = [store.userData.readUserData(), store.runs.listRuns()];
+        const expectedState = [store.userData.readUserData(), store.runs.listRuns(50)];
         const text = exportBackup();
 
         store.userData.clearUserData();
         restoreBackup(text);
 
-        expect([store.userData.readUserData(), store.runs.listRuns()]).toEqual(expectedState);
+        expect([store.userData.readUserData(), store.runs.listRuns(50)]).toEqual(expectedState);
       },
     ),
     { seed: PROPERTY_SEED, numRuns: 80 },

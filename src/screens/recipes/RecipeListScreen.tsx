@@ -1,8 +1,9 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { NoMatchesCard, NoRecipesCard } from '@/components/recipeEmptyStates';
 import { openEditor, openRecipe } from '@/hooks/navigation';
+import type { Recipe } from '@/lib/recipe';
 import { useLatestRecipeId, useRecipeCount, useRecipeList } from '@/state/queries';
 import { useFormatter } from '@/state/settings';
 import { Hint } from '@/ui/Hint';
@@ -13,7 +14,11 @@ import { VirtualList } from '@/ui/VirtualList';
 
 import { RecipeListItem } from './RecipeListItem';
 
-function SearchableRecipeList(): ReactNode {
+function renderRecipe({ item }: { item: Recipe }): ReactElement {
+  return <RecipeListItem recipe={item} />;
+}
+
+const SearchableRecipeList = memo(function SearchableRecipeList(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const { items: recipes, loadMoreItems } = useRecipeList(searchText);
   return (
@@ -26,7 +31,7 @@ function SearchableRecipeList(): ReactNode {
         data={recipes}
         scrollResetKey={searchText}
         keyExtractor={(recipe) => recipe.id}
-        renderItem={({ item }) => <RecipeListItem recipe={item} />}
+        renderItem={renderRecipe}
         onEndReached={loadMoreItems}
         ListEmptyComponent={
           <NoMatchesCard searchText={searchText} onClearSearch={() => setSearchText('')} />
@@ -34,7 +39,7 @@ function SearchableRecipeList(): ReactNode {
       />
     </>
   );
-}
+});
 
 export function RecipeListScreen(): ReactNode {
   const { formatCount } = useFormatter();

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -21,7 +21,13 @@ const MIN_INDEX_FOR_RESUME_SCROLL = 3;
 /** Leaves the end of the last ticked row in view. */
 const RESUME_SCROLL_MARGIN = 86;
 
-export function MixPage({ runId, mixIndex, ingredients, mix, nextStep }: MixPageProps): ReactNode {
+export const MixPage = memo(function MixPage({
+  runId,
+  mixIndex,
+  ingredients,
+  mix,
+  nextStep,
+}: MixPageProps): ReactNode {
   const bodyRef = useRef<ScreenBodyRef>(null);
   const isMotionReduced = useReducedMotion();
   const nextIngredientIndex = mix.items.findIndex((item) => item.addedAt === null);
@@ -77,4 +83,4 @@ export function MixPage({ runId, mixIndex, ingredients, mix, nextStep }: MixPage
       <MixNoteField runId={runId} mixIndex={mixIndex} storedText={mix.note} />
     </ScreenBody>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DeletedRecordScreen } from '@/components/DeletedRecordScreen';
@@ -16,7 +16,7 @@ import { NextStep } from './NextStep';
 import { RunSheets } from './RunSheets';
 import { useRunActions, type RunSheetName } from './useRunActions';
 
-function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
+const MixSheet = memo(function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
   const { Pager, keepScreenAwake } = useServices();
   const runWrite = useWrite();
   const [openSheet, setOpenSheet] = useState<RunSheetName | null>(null);
@@ -30,6 +30,7 @@ function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
     useCallback(() => (isActive ? keepScreenAwake() : undefined), [isActive, keepScreenAwake]),
   );
 
+  const openMenu = useCallback(() => setOpenSheet('menu'), []);
   const selectMix = useCallback(
     (mixIndex: number) => {
       Keyboard.dismiss();
@@ -39,7 +40,7 @@ function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
   );
 
   function renderPage(mixIndex: number): ReactNode {
-    const mix = mixesByIndex.get(mixIndex);
+    const mix = mixesByIndex[mixIndex];
     const isCurrent = mixIndex === currentMixIndex;
     const isSettled = settledMixIndex !== null && Math.abs(mixIndex - settledMixIndex) <= 1;
     if (!mix || !(isCurrent || isSettled)) return null;
@@ -65,7 +66,7 @@ function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
     <ScreenLayout
       overline={`${formatProgress(run)} added`}
       title={run.name}
-      action={{ label: 'Run menu', icon: Ellipsis, onPress: () => setOpenSheet('menu') }}
+      action={{ label: 'Run menu', icon: Ellipsis, onPress: openMenu }}
     >
       <MixSelector run={run} onSelectMix={selectMix} />
       <Pager
@@ -79,7 +80,7 @@ function MixSheet({ run, mixesByIndex }: MixSheetData): ReactNode {
       )}
     </ScreenLayout>
   );
-}
+});
 
 export function MixSheetScreen(): ReactNode {
   const { runId = '' } = useLocalSearchParams<{ runId?: string }>();

@@ -1,5 +1,5 @@
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useContentWidth } from '@/hooks/useContentWidth';
@@ -51,24 +51,29 @@ const MixStripItem = memo(function MixStripItem({
   );
 });
 
+type MixStripProps = Pick<MixStripItemProps, 'ingredientCount' | 'onSelectMix'> &
+  Pick<Run, 'addedCounts' | 'currentMixIndex'>;
+
 /** One bowl for each mix. It scrolls to keep the current mix centered. */
-export function MixStrip({
-  run,
+export const MixStrip = memo(function MixStrip({
+  addedCounts,
+  ingredientCount,
+  currentMixIndex,
   onSelectMix,
-}: {
-  run: Run;
-  onSelectMix: (mixIndex: number) => void;
-}): ReactNode {
+}: MixStripProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const stripWidth = useContentWidth(SELECTOR_PADDING);
   const numberWidth =
-    estimateTextWidth(String(run.mixCount)) * useTheme().textStyles.smallNumber.fontSize;
+    estimateTextWidth(String(addedCounts.length)) * useTheme().textStyles.smallNumber.fontSize;
   const itemWidth = Math.max(
     numberWidth + BOWL_WIDTH + MIN_ITEM_PADDING,
-    Math.min(stripWidth / run.mixCount, MAX_ITEM_WIDTH),
+    Math.min(stripWidth / addedCounts.length, MAX_ITEM_WIDTH),
   );
-  const scrollOffset = Math.max(0, itemWidth * (run.currentMixIndex + 0.5) - stripWidth / 2);
+  const scrollOffset = Math.max(0, itemWidth * (currentMixIndex + 0.5) - stripWidth / 2);
+
+  // The first frame has only the bowls near the current one. The rest follow in a background render.
+  const renderDistance = useDeferredValue(Infinity, Math.ceil(stripWidth / itemWidth));
 
   const isMotionReduced = useReducedMotion();
   useEffect(() => {
@@ -88,20 +93,24 @@ export function MixStrip({
         scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false })
       }
     >
-      {run.addedCounts.map((addedCount, mixIndex) => (
-        <MixStripItem
-          key={mixIndex}
-          mixIndex={mixIndex}
-          addedCount={addedCount}
-          ingredientCount={run.ingredients.length}
-          isCurrent={mixIndex === run.currentMixIndex}
-          width={itemWidth}
-          onSelectMix={onSelectMix}
-        />
-      ))}
+      {addedCounts.map((addedCount, mixIndex) =>
+        Math.abs(mixIndex - currentMixIndex) > renderDistance ? (
+          <View key={mixIndex} style={{ width: itemWidth }} />
+        ) : (
+          <MixStripItem
+            key={mixIndex}
+            mixIndex={mixIndex}
+            addedCount={addedCount}
+            ingredientCount={ingredientCount}
+            isCurrent={mixIndex === currentMixIndex}
+            width={itemWidth}
+            onSelectMix={onSelectMix}
+          />
+        ),
+      )}
     </ScrollView>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: { flexGrow: 1, justifyContent: 'center' },

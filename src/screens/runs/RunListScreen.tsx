@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { EXAMPLE_RUN } from '@/data/example';
 import { openRun } from '@/hooks/navigation';
 import { MAX_RUN_COUNT } from '@/lib/limits';
-import { useRecipeCount, useRunList } from '@/state/queries';
+import type { Run } from '@/lib/run';
+import { useRecipeCount, useRunCount, useRunList } from '@/state/queries';
 import { useOpenRunSetup } from '@/state/useOpenRunSetup';
 import { useWrite } from '@/state/useWrite';
 import { IllustratedCard } from '@/ui/IllustratedCard';
@@ -13,8 +14,13 @@ import { VirtualList } from '@/ui/VirtualList';
 
 import { RunListItem } from './RunListItem';
 
+function renderRun({ item }: { item: Run }): ReactElement {
+  return <RunListItem run={item} />;
+}
+
 export function RunListScreen(): ReactNode {
-  const runs = useRunList();
+  const { items: runs, loadMoreItems } = useRunList();
+  const runCount = useRunCount();
   const hasRecipes = useRecipeCount() > 0;
   const runWrite = useWrite();
   const openRunSetup = useOpenRunSetup();
@@ -29,14 +35,15 @@ export function RunListScreen(): ReactNode {
   }
 
   return (
-    <ScreenLayout overline={`${runs.length} of ${MAX_RUN_COUNT} runs`} title="Mix Sheets">
+    <ScreenLayout overline={`${runCount} of ${MAX_RUN_COUNT} runs`} title="Mix Sheets">
       {runs.length > 0 ? (
         <VirtualList
           floatingAction={newRunAction}
           data={runs}
+          onEndReached={loadMoreItems}
           scrollResetKey={runs[0]?.id}
           keyExtractor={(run) => run.id}
-          renderItem={({ item }) => <RunListItem run={item} />}
+          renderItem={renderRun}
         />
       ) : (
         <ScreenBody>

@@ -48,7 +48,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (areFontsReady) hideSplashScreen();
   }, [areFontsReady]);
-  if (!areFontsReady) return null;
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
@@ -59,7 +58,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
             <KeyboardBarProvider>
               <OverlayProvider>
                 <NavigationThemeProvider value={navigationTheme}>
-                  {children}
+                  {areFontsReady && children}
                 </NavigationThemeProvider>
               </OverlayProvider>
             </KeyboardBarProvider>
