@@ -1,5 +1,6 @@
 // Live reads of the store, one hook for each thing that a screen shows.
 
+import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import type { LinkedHistoryEntry } from '@/lib/history';
@@ -16,13 +17,15 @@ const INITIAL_ITEM_LIMIT = 16;
 
 /** Reads the start of a list, and doubles the limit each time the end is reached. */
 function usePagedList<Item>(query: (store: Store, limit: number) => Item[]): PagedList<Item> {
+  const isFocused = useIsFocused();
   const [expansion, setExpansion] = useState({ query, limit: INITIAL_ITEM_LIMIT });
   const limit = expansion.query === query ? expansion.limit : INITIAL_ITEM_LIMIT;
   const items = useStoreQuery(useCallback((store) => query(store, limit), [query, limit]));
   return {
     items,
     loadMoreItems: () => {
-      if (items.length === limit) setExpansion({ query, limit: limit * 2 });
+      // A hidden list can measure as empty and report its end after every load.
+      if (isFocused && items.length === limit) setExpansion({ query, limit: limit * 2 });
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps as NavigatorProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -15,6 +15,31 @@ export type TabDefinition = { routeName: string; label: string; icon: IconGlyph 
 
 const HORIZONTAL_PADDING = 14;
 const INDICATOR_WIDTH = 52;
+
+const TabContent = memo(function TabContent({
+  tab,
+  isSelected,
+}: {
+  tab: TabDefinition;
+  isSelected: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.icon}>
+        <Icon
+          glyph={tab.icon}
+          color={isSelected ? 'onAccent' : 'tabBarInactiveTint'}
+          size={21}
+          strokeWidth={2}
+        />
+      </View>
+      <Text variant="tabLabel" color={isSelected ? 'accent' : 'tabBarInactiveTint'}>
+        {tab.label}
+      </Text>
+    </>
+  );
+});
 
 /** `tabs` is in the order of the navigator's routes. */
 export function BottomTabBar({
@@ -60,17 +85,7 @@ export function BottomTabBar({
               onPress={() => selectTab(tab, tabIndex)}
               style={styles.tab}
             >
-              <View style={styles.icon}>
-                <Icon
-                  glyph={tab.icon}
-                  color={isSelected ? 'onAccent' : 'tabBarInactiveTint'}
-                  size={21}
-                  strokeWidth={2}
-                />
-              </View>
-              <Text variant="tabLabel" color={isSelected ? 'accent' : 'tabBarInactiveTint'}>
-                {tab.label}
-              </Text>
+              <TabContent tab={tab} isSelected={isSelected} />
             </FlatPressable>
           );
         })}

@@ -14,7 +14,8 @@ export function Card({ variant = 'surface', style, ...props }: CardProps): React
   return <View style={[styles.surface, styles.padded, styles[variant], style]} {...props} />;
 }
 
-const INITIAL_ROW_COUNT = 8;
+const MAX_UNDEFERRED_ROW_COUNT = 10;
+const INITIAL_ROW_COUNT = 6;
 
 export const Divider = memo(function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
@@ -24,8 +25,8 @@ export const Divider = memo(function Divider(): ReactNode {
 export function DividedCard({ children, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
   const allRows = Children.toArray(children).filter(isValidElement);
-  // The first frame has one screen of rows. The rest follow in a background render.
-  const isFullyRendered = useDeferredValue(true, allRows.length <= INITIAL_ROW_COUNT);
+  // A long card has one screen of rows in its first frame. The rest follow in a background render.
+  const isFullyRendered = useDeferredValue(true, allRows.length <= MAX_UNDEFERRED_ROW_COUNT);
   const rows = isFullyRendered ? allRows : allRows.slice(0, INITIAL_ROW_COUNT);
   return (
     <View style={[styles.surface, styles.clipped]} {...props}>

@@ -6,7 +6,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Library from 'lucide-react-native/icons/library';
 import Percent from 'lucide-react-native/icons/percent';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useActiveRunCount } from '@/state/queries';
 import { useFormatter } from '@/state/settings';
@@ -47,6 +47,16 @@ const TOOLS = [
   },
 ];
 
+const ToolList = memo(function ToolList(): ReactNode {
+  return (
+    <DividedCard>
+      {TOOLS.map(({ path, ...rowProps }) => (
+        <ListRow key={path} onPress={() => router.navigate(path)} {...rowProps} />
+      ))}
+    </DividedCard>
+  );
+});
+
 export function ToolsHubScreen(): ReactNode {
   const { formatCountedNoun } = useFormatter();
   const activeRunCount = useActiveRunCount();
@@ -55,11 +65,7 @@ export function ToolsHubScreen(): ReactNode {
     <ScreenLayout overline={`${runsText} in progress`} title="Tools" backButton="none">
       <ScreenBody>
         <MixSheetsCard />
-        <DividedCard>
-          {TOOLS.map(({ path, ...rowProps }) => (
-            <ListRow key={path} onPress={() => router.navigate(path)} {...rowProps} />
-          ))}
-        </DividedCard>
+        <ToolList />
       </ScreenBody>
     </ScreenLayout>
   );
