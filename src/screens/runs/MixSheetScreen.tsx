@@ -53,7 +53,7 @@ const MixSheet = memo(function MixSheet({ run, mixesByIndex }: MixSheetData): Re
           ingredients={run.ingredients}
           mix={mix}
           nextStep={
-            isFinished ? (
+            isCurrent && isFinished ? (
               <NextStep run={run} mixIndex={mixIndex} actions={actions} onSelectMix={selectMix} />
             ) : null
           }
