@@ -3,9 +3,9 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
 import { formatPercentColumn, NO_FLOUR_MESSAGE } from '@/lib/formulaRows';
 import type { Ingredient } from '@/lib/recipe';
-import { useIsWindowNarrow } from '@/hooks/windowSize';
 import { selectStyles } from '@/lib/selectStyles';
 import { estimateTextWidth } from '@/lib/textWidth';
 import { sumNumbers } from '@/lib/weight';

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import type { Formatter } from '@/lib/formatter';
 import {
@@ -47,6 +47,32 @@ function getListError(
   );
 }
 
+type PastedTextFieldProps = {
+  initialText: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+};
+
+function PastedTextField({ initialText, error, onChangeText }: PastedTextFieldProps): ReactNode {
+  const [text, setText] = useState(initialText);
+  return (
+    <MultilineField
+      autoFocus
+      isOutsideCard
+      autoCorrect={false}
+      label="Ingredient list"
+      placeholder={'1 kg bread flour\n650 g water\nSalt 20 g'}
+      hint="One ingredient a line, from a note, a message or a spreadsheet."
+      error={error}
+      value={text}
+      onChangeText={(newText) => {
+        setText(newText);
+        onChangeText(newText);
+      }}
+    />
+  );
+}
+
 export function PasteListSheet({
   text,
   existingRowCount,
@@ -75,17 +101,7 @@ export function PasteListSheet({
 
   return (
     <Sheet title="Paste a list" hasUnsavedInput={text !== ''} footer={addButton} onClose={onClose}>
-      <MultilineField
-        autoFocus
-        isOutsideCard
-        autoCorrect={false}
-        label="Ingredient list"
-        placeholder={'1 kg bread flour\n650 g water\nSalt 20 g'}
-        hint="One ingredient a line, from a note, a message or a spreadsheet."
-        error={error}
-        value={text}
-        onChangeText={onChangeText}
-      />
+      <PastedTextField initialText={text} error={error} onChangeText={onChangeText} />
       {result.ok && <PasteListPreview list={result.value} keepsNotes={keepsNotes} />}
     </Sheet>
   );

@@ -22,7 +22,7 @@ type RecipePickerSheetProps = {
   onClose: () => void;
 };
 
-export function RecipePickerSheet({
+function RecipeOptionList({
   selectedRecipeId,
   manualOption,
   onSelect,
@@ -48,7 +48,7 @@ export function RecipePickerSheet({
   }
 
   return (
-    <Sheet hasOwnScrolling title="Choose a recipe" onClose={onClose}>
+    <>
       {hasRecipes && (
         <SearchField label="Search recipes" value={searchText} onChangeText={setSearchText} />
       )}
@@ -86,6 +86,14 @@ export function RecipePickerSheet({
           )
         }
       />
+    </>
+  );
+}
+
+export function RecipePickerSheet(props: RecipePickerSheetProps): ReactNode {
+  return (
+    <Sheet hasOwnScrolling title="Choose a recipe" onClose={props.onClose}>
+      <RecipeOptionList {...props} />
     </Sheet>
   );
 }

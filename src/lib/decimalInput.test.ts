@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseDecimalInput, parseGramInput, type DecimalInputResult } from './decimalInput';
 import { createFormatter } from './formatter';

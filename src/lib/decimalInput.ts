@@ -8,7 +8,7 @@ import { readNumberNotation } from './numberNotation';
 import { createFailure, createSuccess, type Result } from './result';
 import { MILLIGRAMS_PER_UNIT } from './weight';
 
-export type DecimalInputError = {
+type DecimalInputError = {
   code:
     | 'blank'
     | 'signed'

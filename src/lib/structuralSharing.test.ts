@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { shareStructure } from './structuralSharing';
 import { PROPERTY_SEED } from '../../test/support/arbitraries';

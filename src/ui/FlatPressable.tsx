@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { createStylesHook } from '@/hooks/useTheme';
 
@@ -10,7 +16,8 @@ export function FlatPressable({ role = 'button', style, ...props }: FlatPressabl
   const styles = useStyles();
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no trait for a tab, and would not announce one as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [styles.touchArea, style, pressed && styles.pressed]}
       {...props}
     />

@@ -34,7 +34,8 @@ type FlexItemProps = ViewProps & {
 
 export function FlexItem({ basis = 0, grow = 1, style, ...props }: FlexItemProps): ReactNode {
   const { textScale } = useTheme();
-  const flexStyle = { flexBasis: basis * textScale, flexGrow: grow, flexShrink: 1 };
+  // No flexShrink: Yoga ignores the basis of an only flexible child that both grows and shrinks.
+  const flexStyle = { flexBasis: basis * textScale, flexGrow: grow, maxWidth: '100%' } as const;
   return <View style={[flexStyle, style]} {...props} />;
 }
 

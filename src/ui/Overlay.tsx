@@ -36,7 +36,10 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Its children render under OverlayProvider, so they see only the contexts above that provider. */
+/**
+ * Its children render under OverlayProvider, so they see only the contexts above that provider, and
+ * receive new props one commit late. A text field must therefore keep its value inside the overlay.
+ */
 export function Overlay({ children }: PropsWithChildren): ReactNode {
   const id = useId();
   const setOverlaysById = use(SetOverlaysContext);

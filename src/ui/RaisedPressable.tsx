@@ -37,7 +37,6 @@ export function RaisedPressable({
   const movesOnPress = boxShadow !== undefined && !isMotionReduced;
   const offset = isPressed && movesOnPress ? CONTROL_SHADOW_OFFSET : 0;
   const pressStyle = {
-    flexGrow: 1,
     borderRadius,
     opacity: isPressed && !movesOnPress ? 0.65 : 1,
     transform: [{ translateX: offset }, { translateY: offset }],

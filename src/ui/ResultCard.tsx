@@ -7,8 +7,8 @@ import { ScrollView } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { useIsWindowNarrow } from '@/hooks/windowSize';
 import { createStylesHook } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
 import type { ErrorMessage } from '@/lib/planErrorMessage';
 import { SPACING } from '@/theme';
 

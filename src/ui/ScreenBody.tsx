@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -24,6 +24,8 @@ type ScreenBodyProps = {
   children: ReactNode;
 };
 
+/** With `insets`, Android cannot scroll content that fits the screen while the keyboard is closed. */
+const KEYBOARD_MODE = Platform.OS === 'android' ? 'layout' : 'insets';
 /** Keeps the rest of the focused field and its error message above the keyboard. */
 const CARET_CLEARANCE = 56;
 
@@ -43,6 +45,7 @@ export function ScreenBody({
       <KeyboardAwareScrollView
         ref={ref}
         tabIndex={0}
+        mode={KEYBOARD_MODE}
         bottomOffset={keyboardBarHeight + keyboardAttachmentHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

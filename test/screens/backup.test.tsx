@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createRuns } from '../support/builders';
 import { chooseBackupFile, launchEmptyApp, launchOnMixSheet } from '../support/launchers';
-
 import { openTab, pressButton } from '../support/user';
 
 async function exportBackup() {

@@ -1,6 +1,6 @@
 // Runs seeded action sequences, with restarts and injected failures, against a plain model.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_RUN_COUNT } from '@/lib/limits';
 import type { Store } from '@/storage/store';

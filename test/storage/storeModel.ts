@@ -1,7 +1,7 @@
 // The model for randomActions.test.ts. Each action calls the store first, so the model changes only
 // after the store has acknowledged the write.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RecipeDraft } from '@/lib/recipe';
 import type { MixItemKey, RunDraft, RunIngredient } from '@/lib/run';

@@ -1,6 +1,6 @@
 // Generators for the seeded property tests.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_MILLIGRAMS } from '@/lib/limits';
 import type { RecipeDraft } from '@/lib/recipe';
@@ -11,7 +11,7 @@ import { roundToInputResolution } from '@/lib/weight';
 
 export const PROPERTY_SEED = 20270108;
 
-export const LOCALES = [
+const LOCALES = [
   'en-US',
   'de-DE',
   'fr-FR',

@@ -12,8 +12,6 @@ beforeAll(async () => {
   sqlJs = await initSqlJs();
 });
 
-export type FakeDatabase = ReturnType<typeof createFakeDatabase>;
-
 export function createFakeDatabase(fileBytes?: Uint8Array) {
   const sqlite = new sqlJs.Database(fileBytes && Uint8Array.from(fileBytes));
   let onStatement: (sql: string) => void = () => undefined;

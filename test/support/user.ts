@@ -1,13 +1,15 @@
 // User actions on the rendered app, addressed by role and accessible name.
 
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { flushUpdates } from './device';
 import { createNamePattern } from './namePattern';
 
 type Name = string | RegExp;
 
-export function getControl(role: string, name: Name) {
+export function getControl(controlType: string, name: Name) {
+  const role = controlType === 'tab' && Platform.OS === 'ios' ? 'button' : controlType;
   // Matches the accessible name only. `getByRole` also matches any text inside the control.
   const labeledControls = screen
     .queryAllByLabelText(createNamePattern(name))
@@ -59,7 +61,7 @@ export async function typeText(label: string, text: string) {
   await userEvent.type(screen.getByLabelText(label), text, { skipBlur: true });
 }
 
-export async function pressNextKey(label: string) {
+async function pressNextKey(label: string) {
   fireEvent(screen.getByLabelText(label), 'submitEditing');
   await flushUpdates();
 }

@@ -29,7 +29,6 @@ import { Hint } from '@/ui/Hint';
 import { ListRow } from '@/ui/ListRow';
 import { ScreenBody } from '@/ui/ScreenBody';
 import { ScreenLayout } from '@/ui/ScreenLayout';
-
 import { Text } from '@/ui/Text';
 
 const RECIPE_TOOLS = [
