@@ -9,7 +9,7 @@ import { useServices } from '@/state/services';
 import { useFormatter, useUserSettings } from '@/state/settings';
 import { useWrite } from '@/state/useWrite';
 import { CheckMark } from '@/ui/CheckMark';
-import { DecimalField, useInlineFieldWidth } from '@/ui/DecimalField';
+import { DecimalField } from '@/ui/DecimalField';
 import { FieldError } from '@/ui/FieldError';
 import { FittedNumber } from '@/ui/FittedNumber';
 import { FlatPressable } from '@/ui/FlatPressable';
