@@ -86,7 +86,7 @@ export function parseDecimalInput(
   text: string,
   kind: DecimalKind,
   locale: string,
-  overrides?: Pick<DecimalRules, 'allowsFractions'>,
+  overrides?: Partial<DecimalRules>,
 ): DecimalInputResult {
   const rules = { ...getDecimalRules(kind), ...overrides };
   const input = normalizeInput(text)

@@ -35,7 +35,7 @@ const FRACTION_DEFAULTS = { ...DECIMAL_DEFAULTS, allowsFractions: true } as cons
 const GRAM_RULES: DecimalRules = {
   ...DECIMAL_DEFAULTS,
   unit: 'g',
-  unitPattern: /^(g|gr|gms?|grams?|gramm(es?)?|г|гр)$/,
+  unitPattern: /^(g|grs?|gms?|gram[ao]?s?|gramm(es?|i)?|г|гр)$/,
   threeDigitPolicy: 'thousandsOrRefuse',
   maximum: MAX_MILLIGRAMS / MILLIGRAMS_PER_UNIT.g,
   maxDecimalCount: 2,

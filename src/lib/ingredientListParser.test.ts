@@ -41,6 +41,20 @@ test.each([
   ['Flour T65 800 g', 'Flour T65', 800],
   ['Flour type 55 - 500 g', 'Flour type 55', 500],
   ['Flour T65,800 g', 'Flour T65', 800],
+  ['1/2 cup (8 Tbsp; 113g) butter, softened', 'butter, softened', 113],
+  ['1 cup plus 2 tablespoons (255g) water', 'water', 255],
+  ['3 and 1/4 cups (406g) flour', 'flour', 406],
+  ['1 cup sugar - 200g', 'sugar', 200],
+  ['7g sachet yeast', 'sachet yeast', 7],
+  ['1 (.25 ounce) package yeast', '1 package yeast', 7.09],
+  ['Water 350g @ 26C', 'Water @ 26C', 350],
+  ['350 g water at 26 C', 'water at 26 C', 350],
+  ['10 g yeast (or 1 tsp dry)', 'yeast (or 1 tsp dry)', 10],
+  ['500 gramos de harina', 'de harina', 500],
+  ['*500g* flour', 'flour', 500],
+  ['✔️ 500 g flour', 'flour', 500],
+  ['1️⃣ 500 g flour', 'flour', 500],
+  ['1 kg 70% chocolate', '70% chocolate', 1000],
   ['Tipo 1 500 g', 'Tipo 1', 500],
   ['Flour 00 500 g', 'Flour 00', 500],
   ['500 g 00 flour', '00 flour', 500],
@@ -72,6 +86,14 @@ test.each([
   ['Name;Unit;Amount\nFlour;kg;1,5', 'Flour', 1500],
   ['Ingredient\tWeight (kg)\nSalt\t20 g', 'Salt', 20],
   ['Ingredient,Weight (g)\n"Butter, soft","1,200"', 'Butter, soft', 1200],
+  ['Ingredient\tAmount\tUnit\tPrice per kg\nFlour\t500\tg\t1.20', 'Flour', 500],
+  ['Ingredient\tCost/kg\tWeight (kg)\nFlour\t1.20\t5', 'Flour', 5000],
+  ['Ingredient\tPack size (g)\tUsed (g)\nFlour\t1500\t500', 'Flour', 500],
+  ['Ingredient\tQty\tProtein (g)\nFlour\t500 g\t60', 'Flour', 500],
+  ['Ingredient\tQty\tUnit\tWeight (g)\nFlour\t2\tcups\t240', 'Flour', 240],
+  ['Ingredient\toz\tg\nButter\t8\t227', 'Butter', 227],
+  ['Ingredient\tg\nSalt\t16.666667', 'Salt', 16.67],
+  ['```\nIngredient\tWeight（kg）\nRye\u00a0flour\t1\n```', 'Rye flour', 1000],
   ['Flour,500,g', 'Flour', 500],
 ])('the table %j is %j at %d g, with a stated unit', (text, name, grams) => {
   expect(parseList(text).ingredients).toEqual([
@@ -111,6 +133,26 @@ test.each([
   '100 g butter, 100 g sugar',
   '101 kg flour',
   '0 g salt',
+  '1 397g can milk',
+  '2 cans (14 oz) milk',
+  '1/2 (14 oz) can milk',
+  'two 8 oz blocks cheese',
+  'half a 7g sachet yeast',
+  '2 Pck. Vanillezucker à 8 g',
+  '1 & 1/2 lb flour',
+  'Farine 1 kg 250',
+  'Flour 2 lb 4',
+  'Flour 1, 5 kg',
+  'Flour ,500g',
+  'Water 350 ± 10 g',
+  'Water 350 +/- 10g',
+  'Honey 40\u201160 g',
+  'Honey 40 / 60 g',
+  'Salz 10 oder 12 g',
+  '500g flour, 1 tsp salt',
+  '500 g flour 300 ml water',
+  '1kg flour, 2 lb butter',
+  'Butter for a 2 lb loaf tin',
   '10/12 g salt',
   '1e3 g flour',
 ])('%j stays whole and gets no weight', (line) => {
@@ -121,6 +163,9 @@ test.each([
   ['Milk\t200\tml', 'Milk 200 ml'],
   ['3\teggs', '3 eggs'],
   ['Flour\t1 lb\t8 oz', 'Flour 1 lb 8 oz'],
+  ['Ingredient\tkg\tg\nFlour\t1\t500', 'Flour 1 500'],
+  ['Ingredient\tLevain (g)\tDough (g)\nFlour\t100\t900', 'Flour 100 900'],
+  ['Ingredient\tCost per kg\nButter\t9.50', 'Butter 9.50'],
   ['Garlic\t3\tcloves', 'Garlic 3 cloves'],
   ['Honey\t40-60\tg', 'Honey 40-60 g'],
   ['Water\t68\t680', 'Water 68 680'],
@@ -143,6 +188,8 @@ test.each([
   '| **Total** | 1680 g |',
   'Makes 2 loaves of 900 g',
   '**Soaker**',
+  'Dough weight: 1680 g',
+  'For the levain (200g)',
 ])('%j is skipped and listed', (line) => {
   expect(parseList(line)).toMatchObject({
     ingredients: [],
@@ -151,9 +198,15 @@ test.each([
 });
 
 test('a row with a unit but no number is an ingredient and not a header', () => {
-  expect(parseRows('Salt\t\tkg\nWater\t680')).toEqual([
-    ['Salt kg', null],
+  expect(parseRows('Salt\tTBD\tkg\nWater\t680')).toEqual([
+    ['Salt TBD kg', null],
     ['Water', 680],
+  ]);
+});
+
+test('a price column is not read as the weight', () => {
+  expect(parseRows('Ingredient\tWeight\tCost per kg\nButter\t100\t9.50')).toEqual([
+    ['Butter', 100],
   ]);
 });
 

@@ -1,9 +1,8 @@
 // Turns pasted text into ingredients. It never guesses: an unclear amount gives a row without a weight.
 
-import { normalizeDigits } from 'numeric-quantity';
-
 import { parseGramInput } from './decimalInput';
 import { MAX_INGREDIENT_COUNT, MAX_PASTED_TEXT_LENGTH } from './limits';
+import { isStructuralLine, removeFormatting } from './pastedLine';
 import type { PastedIngredient } from './pastedWeight';
 import { parseProseLine } from './proseLineParser';
 import {
@@ -12,7 +11,8 @@ import {
   SHARED_TITLE_PATTERN,
 } from './recipeShareText';
 import { createFailure, createSuccess, type Result } from './result';
-import { findDelimiter, parseTableHeader, splitCells, type TableHeader } from './tableHeaderParser';
+import { findDelimiter, splitCells } from './tableCells';
+import { parseTableHeader, type TableHeader } from './tableHeaderParser';
 import { parseTableRow } from './tableRowParser';
 import { normalizeName } from './text';
 
@@ -33,14 +33,6 @@ export type IngredientListError =
 /** A longer line is not searched for a weight, which keeps parsing linear in the text length. */
 const MAX_PARSED_LINE_LENGTH = 400;
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
-const LIST_MARKER_PATTERN =
-  /^\s*(?:(?:[-–—*+•·◦▪●○‣▢☐□✓✔>]|\[[ x]?\]|\d{1,2}\)|\d{1,2}\.(?!\d))\s*)+/i;
-const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const RULE_PATTERN = /^[\s|:;,"=_*•–—-]*$/;
-const HEADING_PATTERN = /^(?:#+\s.*|\D.*:|ingr[eé]dients?|zutaten)[\s;,|]*$/i;
-const BOLD_HEADING_PATTERN = /^\s*\*\*[^*\d]+\*\*\s*$/;
-const TOTAL_PATTERN =
-  /^[\s|"]*(?:(?:grand |sub-?)?total[es]?|sum|summe|gesamt\w*|итого|всего|yields?|makes|serves)(?![a-zа-я])/i;
 
 function splitNotes(text: string): { lines: string[]; notes: string } {
   const lines = text.split(LINE_BREAK_PATTERN);
@@ -57,14 +49,6 @@ function parseSharedLine(line: string, locale: string): PastedIngredient | null 
   return weight.ok ? { name, milligrams: weight.value, isUnitAssumed: false } : null;
 }
 
-/** Leading tabs are kept, because they are the empty cells of a table row. */
-function removeFormatting(line: string): string {
-  return normalizeDigits(line)
-    .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .replace(/\*\*/g, '')
-    .replace(LIST_MARKER_PATTERN, '');
-}
-
 /** Returns null for a line that is not an ingredient. */
 function parseListLine(
   line: string,
@@ -74,8 +58,7 @@ function parseListLine(
   if (line.length > MAX_PARSED_LINE_LENGTH)
     return { name: line, milligrams: null, isUnitAssumed: false };
   const text = removeFormatting(line);
-  const isHeading = HEADING_PATTERN.test(text.trim()) || BOLD_HEADING_PATTERN.test(line);
-  if (isHeading || RULE_PATTERN.test(text) || TOTAL_PATTERN.test(text)) return null;
+  if (isStructuralLine(line)) return null;
 
   const rowHeader = header && text.includes(header.delimiter) ? header : null;
   const delimiter = rowHeader?.delimiter ?? findDelimiter(text);

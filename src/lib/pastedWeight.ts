@@ -39,6 +39,9 @@ export function parsePastedWeight(
 ): PastedWeight {
   const amount = parseDecimalInput(numberText, unit, locale, {
     allowsFractions: COMMON_FRACTION_PATTERN.test(numberText),
+    // A calculated spreadsheet cell can have any number of decimals.
+    maxDecimalCount: Infinity,
+    maxDecimalCountBelowOne: Infinity,
   });
   return { unit, milligrams: amount.ok ? amount.value * MILLIGRAMS_PER_UNIT[unit] : null };
 }

@@ -1,46 +1,35 @@
-// Splits pasted table rows into cells, and reads the column headings.
+// Reads the header row of a pasted table and finds the columns that hold the weight.
 
 import { findMassUnit, NON_MASS_UNITS } from './pastedWeight';
+import { findDelimiter, splitCells } from './tableCells';
 import type { MassUnit } from './weight';
 
-/** A column index is -1 when the table has no such column. */
+type Column = { index: number; heading: string; unit: MassUnit | null };
+
+/** An index is -1 when the table has no such column. */
 export type TableHeader = {
   delimiter: string;
   columnCount: number;
   nameIndex: number;
-  weightIndex: number;
   unitIndex: number;
-  /** The unit in the heading of the weight column. */
-  unit: MassUnit | null;
+  weightColumns: Column[];
 };
 
 const NAME_HEADING_PATTERN = /^(ingr[eé]dient\w*( name)?|name|item|zutat(en)?|ингредиент\S*)$/i;
 const WEIGHT_HEADING_PATTERN = /^(weight|wt|mass|metric|gewicht|poids|peso|вес)(?![a-zа-я])/i;
 const AMOUNT_HEADING_PATTERN = /^(amount|qty|quantit[yéà]|menge|cantidad|количество)(?![a-z])/i;
+const UNIT_HEADING_PATTERN = /^(units?|uom|einheit|unité)$/i;
 /** A batch multiple in a heading, as in "2x" or "× 3". */
 const MULTIPLE_PATTERN = /\d+\s*[x×]|[x×]\s*\d+/g;
-const UNIT_HEADING_PATTERN = /^(units?|uom|einheit|unité)$/i;
-const NON_MASS_HEADING_PATTERN = new RegExp(`%|[\\s([_](?:${NON_MASS_UNITS})[)\\]]?$`, 'i');
 
-/** Commas also occur in prose and numbers, so they delimit cells only under a comma header. */
-export function findDelimiter(line: string): string | null {
-  return ['\t', '|', ';'].find((delimiter) => line.includes(delimiter)) ?? null;
-}
-
-/** Splits at `delimiter` outside double quotes. A Markdown row's outer pipes are dropped. */
-export function splitCells(line: string, delimiter: string): string[] {
-  const unquotedDelimiterPattern = new RegExp(`[${delimiter}](?=(?:[^"]*"[^"]*")*[^"]*$)`);
-  return line
-    .replace(/^\s*\||\|\s*$/g, '')
-    .split(unquotedDelimiterPattern)
-    .map((cell) =>
-      cell
-        .trim()
-        .replace(/^"(.*)"$/, '$1')
-        .replace(/""/g, '"')
-        .trim(),
-    );
-}
+/** Columns that are not the ingredient's weight, even when their heading has a mass unit. */
+const EXCLUDED_HEADING_PATTERNS = [
+  NAME_HEADING_PATTERN,
+  /%|percent|prozent/i,
+  new RegExp(`(?:^|[\\s([_])(?:${NON_MASS_UNITS})[)\\]]?$`, 'i'),
+  /[$€£]|cost|price|preis|kosten|prix|precio|цена|\bper (?:100|kg|lb)/i,
+  /pack|stock|protein|fat|carb|kcal/i,
+];
 
 function findHeadingUnit(heading: string): MassUnit | null {
   return (
@@ -51,53 +40,42 @@ function findHeadingUnit(heading: string): MassUnit | null {
   );
 }
 
-function findWeightIndex(headings: readonly string[]): number {
-  const massHeadings = headings.map((heading) =>
-    NON_MASS_HEADING_PATTERN.test(heading) ? '' : heading,
-  );
-  const indexesByPriority = [
-    massHeadings.findIndex((heading) => findHeadingUnit(heading) === 'g'),
-    massHeadings.findIndex((heading) => findHeadingUnit(heading) === 'kg'),
-    massHeadings.findIndex((heading) => findHeadingUnit(heading) !== null),
-    massHeadings.findIndex((heading) => WEIGHT_HEADING_PATTERN.test(heading)),
-    massHeadings.findIndex((heading) => AMOUNT_HEADING_PATTERN.test(heading)),
+/** Returns the most specific nonempty group of candidate columns. */
+function findWeightColumns(headings: readonly string[]): Column[] {
+  const columns = headings
+    .map((heading, index) => ({ index, heading, unit: findHeadingUnit(heading) }))
+    .filter(({ heading }) => !EXCLUDED_HEADING_PATTERNS.some((pattern) => pattern.test(heading)));
+  const groups = [
+    columns.filter(({ heading }) => WEIGHT_HEADING_PATTERN.test(heading) || findMassUnit(heading)),
+    columns.filter(({ heading }) => AMOUNT_HEADING_PATTERN.test(heading)),
+    columns.filter(({ unit }) => unit !== null),
   ];
-  return indexesByPriority.find((index) => index !== -1) ?? -1;
+  return groups.find((group) => group.length > 0) ?? columns;
 }
 
 function isHeaderRow(cells: readonly string[]): boolean {
   const patterns = [NAME_HEADING_PATTERN, WEIGHT_HEADING_PATTERN, AMOUNT_HEADING_PATTERN];
   const hasAmount = cells.some((cell) => /[\d¼-¾⅐-⅞]/.test(cell.replace(MULTIPLE_PATTERN, '')));
   const hasKeyword = cells.some((cell) => patterns.some((pattern) => pattern.test(cell)));
-  // "Dough, kg" is a header, while "Salt, , kg" is an ingredient whose amount is missing.
-  const valueCells = cells.slice(1);
-  const unitIndex = valueCells.findIndex((cell) => findHeadingUnit(cell) !== null);
-  const hasUnitHeading = unitIndex !== -1 && !valueCells.slice(0, unitIndex).includes('');
-  return cells.length > 1 && !hasAmount && (hasKeyword || hasUnitHeading);
+  // "Dough | kg" is a header, while "Salt | to taste | g" is an ingredient without an amount.
+  const [, firstValueCell = ''] = cells.filter((cell) => !cell.includes('%'));
+  return cells.length > 1 && !hasAmount && (hasKeyword || findHeadingUnit(firstValueCell) !== null);
 }
 
 /** Returns null when `line` is not a header row. */
 export function parseTableHeader(line: string): TableHeader | null {
   // A lone "Weight (kg)" is a header whose empty first cell was trimmed.
-  const row =
-    findDelimiter(line) === null && !line.includes(',') && WEIGHT_HEADING_PATTERN.test(line)
-      ? `\t${line}`
-      : line;
+  const isLoneHeading = !/[\t|;,]/.test(line) && WEIGHT_HEADING_PATTERN.test(line);
+  const row = isLoneHeading ? `\t${line}` : line;
   const delimiter = findDelimiter(row) ?? ',';
   const headings = splitCells(row, delimiter);
   if (!isHeaderRow(headings)) return null;
 
-  const weightIndex = findWeightIndex(headings);
-  const units = headings.map(findHeadingUnit);
-  const unit = units[weightIndex] ?? null;
-  // Separate lb and oz columns may be two parts of one weight or the same weight twice.
-  const isAmbiguous = units.includes('lb') && units.includes('oz') && unit !== 'g' && unit !== 'kg';
   return {
     delimiter,
     columnCount: headings.length,
     nameIndex: headings.findIndex((heading) => NAME_HEADING_PATTERN.test(heading)),
-    weightIndex: isAmbiguous ? -1 : weightIndex,
     unitIndex: headings.findIndex((heading) => UNIT_HEADING_PATTERN.test(heading)),
-    unit,
+    weightColumns: findWeightColumns(headings),
   };
 }

@@ -9,7 +9,6 @@ import {
 } from './pastedWeight';
 import { parseProseLine } from './proseLineParser';
 import type { TableHeader } from './tableHeaderParser';
-import type { MassUnit } from './weight';
 import { findWeightMentions } from './weightMentions';
 
 type RowWeight = Omit<PastedIngredient, 'name'>;
@@ -17,6 +16,7 @@ type RowWeight = Omit<PastedIngredient, 'name'>;
 const NO_WEIGHT: RowWeight = { milligrams: null, isUnitAssumed: false };
 const NUMBER_CELL_PATTERN = /^[-+.,]?[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞.,'’/⁄\s–-]*$/;
 const NON_MASS_CELL_PATTERN = new RegExp(`^[\\d¼-¾⅐-⅞.,/⁄\\s–-]*(?:${NON_MASS_UNITS}|%)\\.?$`, 'i');
+const UNIT_CELL_PATTERN = /^[\d¼-¾⅐-⅞.,/⁄\s–-]+[a-zа-я]/i;
 const COUNTED_ITEM_PATTERN = /^(?:eggs?|large|medium|small)\b/i;
 
 function isWeightCell(cell: string, locale: string): boolean {
@@ -27,7 +27,10 @@ function isWeightCell(cell: string, locale: string): boolean {
 function attachUnits(cells: readonly string[], header: TableHeader | null): string[] {
   const mergedCells = [...cells];
   cells.forEach((cell, index) => {
-    const usesUnitColumn = header?.weightIndex === index && header.unitIndex !== -1;
+    const usesUnitColumn =
+      header !== null &&
+      header.unitIndex !== -1 &&
+      header.weightColumns.some((column) => column.index === index && column.unit === null);
     const unitIndex = usesUnitColumn ? header.unitIndex : index + 1;
     const unitCell = cells[unitIndex] ?? '';
     const isUnit =
@@ -40,15 +43,21 @@ function attachUnits(cells: readonly string[], header: TableHeader | null): stri
   return mergedCells;
 }
 
-function readNumberCell(cell: string, unit: MassUnit | null, locale: string): RowWeight {
-  const milligrams = resolveWeights([parsePastedWeight(cell, unit ?? 'g', locale)]);
-  return { milligrams, isUnitAssumed: milligrams !== null && unit === null };
+/** Reads the only number among `cells` as grams. */
+function readUnitlessCells(cells: readonly string[], locale: string): RowWeight {
+  const numberCells = cells.filter((cell) => NUMBER_CELL_PATTERN.test(cell));
+  const milligrams = resolveWeights(
+    numberCells.map((cell) => parsePastedWeight(cell, 'g', locale)),
+  );
+  return { milligrams, isUnitAssumed: milligrams !== null };
 }
 
 function readWeightCells(cells: readonly string[], locale: string): RowWeight {
-  const weights = cells
-    .filter((cell) => isWeightCell(cell, locale))
-    .flatMap((cell) => findWeightMentions(cell, locale));
+  const weights = cells.flatMap((cell) =>
+    findWeightMentions(cell, locale).map((weight) =>
+      isWeightCell(cell, locale) ? weight : { ...weight, milligrams: null },
+    ),
+  );
   return { milligrams: resolveWeights(weights), isUnitAssumed: false };
 }
 
@@ -59,10 +68,17 @@ function readWeightUnderHeader(
 ): RowWeight {
   // An extra cell in a comma-separated row may be the decimals of the weight.
   if (header.delimiter === ',' && cells.length > header.columnCount) return NO_WEIGHT;
-  if (header.weightIndex === -1) return readWeightCells(cells, locale);
-  const cell = cells[header.weightIndex] ?? '';
-  if (!NUMBER_CELL_PATTERN.test(cell)) return readWeightCells([cell], locale);
-  return readNumberCell(cell, header.unit, locale);
+  const columns = header.weightColumns.map((column) => ({
+    ...column,
+    cell: cells[column.index] ?? '',
+  }));
+  const weightCells = columns.map(({ cell, unit }) =>
+    unit && NUMBER_CELL_PATTERN.test(cell) ? `${cell} ${unit}` : cell,
+  );
+  const hasUnit =
+    columns.some(({ unit }) => unit !== null) ||
+    weightCells.some((cell) => UNIT_CELL_PATTERN.test(cell));
+  return hasUnit ? readWeightCells(weightCells, locale) : readUnitlessCells(weightCells, locale);
 }
 
 function readWeightWithoutHeader(
@@ -71,19 +87,15 @@ function readWeightWithoutHeader(
   locale: string,
 ): RowWeight {
   const otherCells = cells.filter((_, index) => index !== nameIndex);
-  const hasUnit = otherCells.some((cell) => /^[\d¼-¾⅐-⅞.,/⁄\s–-]+[a-zа-я]/i.test(cell));
-  if (hasUnit) return readWeightCells(otherCells, locale);
+  if (otherCells.some((cell) => UNIT_CELL_PATTERN.test(cell)))
+    return readWeightCells(otherCells, locale);
 
-  const numberIndexes = [...cells.keys()].filter((index) =>
-    NUMBER_CELL_PATTERN.test(cells[index] ?? ''),
-  );
-  const [numberIndex] = numberIndexes;
-  if (numberIndex === undefined || numberIndexes.length > 1) return NO_WEIGHT;
-  // An unknown word after the number is its unit, as in "Garlic, 3, cloves".
-  const nextCell = cells[numberIndex + 1] ?? '';
-  const isCount =
-    numberIndex + 1 === nameIndex ? COUNTED_ITEM_PATTERN.test(nextCell) : /^\D/.test(nextCell);
-  return isCount ? NO_WEIGHT : readNumberCell(cells[numberIndex] ?? '', null, locale);
+  // An unknown word after the number is its unit, as in "Garlic | 3 | cloves".
+  const nextIndex = cells.findIndex((cell) => NUMBER_CELL_PATTERN.test(cell)) + 1;
+  const countPattern = nextIndex === nameIndex ? COUNTED_ITEM_PATTERN : /^[a-zà-ÿа-я]/i;
+  return countPattern.test(cells[nextIndex] ?? '')
+    ? NO_WEIGHT
+    : readUnitlessCells(otherCells, locale);
 }
 
 export function parseTableRow(

@@ -9,7 +9,10 @@ export type WeightMention = PastedWeight & { start: number; end: number };
 /** Captures a run of number characters and the word after it. */
 const NUMBER_AND_WORD_PATTERN = /([\d¼-¾⅐-⅞][\d¼-¾⅐-⅞.,'’/⁄\s-]*)([a-zà-ÿа-я]*\.?)/gi;
 /** Text that makes the next number the end of a range, a factor or a mantissa: "40 to", "2 x". */
-const COMPOUND_PREFIX_PATTERN = /[\d¼-¾⅐-⅞](?:\s*(?:[-–—−~x×*+]|to|or|and|bis|à)\s*|e[-+]?)$/i;
+const COMPOUND_PREFIX_PATTERN =
+  /[\d¼-¾⅐-⅞](?:\s*(?:[-\u2010-\u2015−~x×*+±&/.,…]+|to|or|and|bis|oder|ou?|[aà]|или|до)\s*|e[-+]?)$/i;
+/** A number without a unit that continues a weight, as in "1 kg 250" or "2 lb 4". */
+const REMAINDER_PATTERN = /^\s*(?:[1-9¼-¾]|0\d\d)(?![\d.,]*\s*%)/;
 const POUND_OUNCE_GAP_PATTERN = /^[\s,]*(?:and\s*)?$/i;
 
 /** Reads a run of number characters, whose first numbers may belong to the name: "Water 2 50 g". */
@@ -22,7 +25,9 @@ function readMention(
 ): Omit<WeightMention, 'end'> {
   const prefix = line.slice(0, start);
   const numberText = line.slice(start, numberEnd).trimEnd();
-  if (COMPOUND_PREFIX_PATTERN.test(prefix)) return { unit, milligrams: null, start };
+  // In "Flour ,500 g" the comma may be a decimal mark or a misplaced separator.
+  if (COMPOUND_PREFIX_PATTERN.test(prefix) || prefix.endsWith(' ,'))
+    return { unit, milligrams: null, start };
 
   const wholeWeight = parsePastedWeight(numberText, unit, locale);
   const lastNumberOffset = numberText.lastIndexOf(' ') + 1;
@@ -61,10 +66,14 @@ export function findWeightMentions(line: string, locale: string): WeightMention[
     const unit = findMassUnit(word);
     if (unit === null) continue;
     // A mark belongs to the number in ".5 kg", and to the name in "Flour,500 g".
-    const hasLeadingMark = /(?:^|[\s(:=-])[.,]$/.test(line.slice(0, match.index));
+    const hasLeadingMark = /(?:^[.,]|[\s(:=-]\.)$/.test(line.slice(0, match.index));
     const start = hasLeadingMark ? match.index - 1 : match.index;
     const mention = readMention(line, start, match.index + numberText.length, unit, locale);
     mentions.push({ ...mention, end: match.index + matchedText.length });
   }
-  return mergePoundsAndOunces(line, mentions);
+  return mergePoundsAndOunces(line, mentions).map((mention, index, mergedMentions) => {
+    const textAfter = line.slice(mention.end, mergedMentions[index + 1]?.start);
+    const hasRemainder = ['kg', 'lb'].includes(mention.unit) && REMAINDER_PATTERN.test(textAfter);
+    return hasRemainder ? { ...mention, milligrams: null } : mention;
+  });
 }
