@@ -1,6 +1,6 @@
 // User actions on the preview, addressed by role and accessible name.
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createNamePattern } from '../test/support/namePattern';
 
@@ -11,8 +11,28 @@ export function findControl(page: Page, name: string | RegExp, role: Role = 'but
   return page.getByRole(role, { name: createNamePattern(name) }).first();
 }
 
+/** The app drops a second tap on the same point within this time, so a step waits as a person does. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+const previousTapPoints = new WeakMap<Page, { x: number; y: number }>();
+
+/** Moves the pointer over `control` and returns its center. */
+export async function hoverControl(control: Locator) {
+  await control.hover();
+  const box = (await control.boundingBox())!;
+  const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const previousPoint = previousTapPoints.get(control.page());
+  if (previousPoint && Math.hypot(point.x - previousPoint.x, point.y - previousPoint.y) < 40)
+    await control.page().waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  previousTapPoints.set(control.page(), point);
+  return point;
+}
+
 export function pressControl(name: string | RegExp, role: Role = 'button'): Step {
-  return (page) => findControl(page, name, role).click();
+  return async (page) => {
+    const control = findControl(page, name, role);
+    await hoverControl(control);
+    await control.click();
+  };
 }
 
 export function fillField(name: string, text: string, role: Role = 'textbox'): Step {

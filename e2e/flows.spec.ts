@@ -6,6 +6,7 @@ import {
   fillField,
   findControl,
   launchPreview,
+  openTool,
   pressControl,
   runSteps,
 } from './actions';
@@ -116,6 +117,13 @@ test('a horizontal swipe opens the next mix', async ({ page }) => {
   await findControl(page, /^Salt/, 'checkbox').hover();
   await page.mouse.wheel(300, 0);
   await expect(findControl(page, 'Mix 3 of 4', 'heading')).toBeVisible();
+});
+
+test('a double tap on a run opens it without changing a tick', async ({ page }) => {
+  await launchPreview(page, 'data=typical');
+  await runSteps(page, openTool('Mix Sheets'));
+  await findControl(page, 'Brioche').dblclick();
+  await expect(findControl(page, 'Mix 3, 6 of 6 added', 'tab')).toBeVisible();
 });
 
 test('a long mix reopens at its first unticked ingredient', async ({ page }) => {

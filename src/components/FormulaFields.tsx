@@ -35,7 +35,7 @@ export function FormulaFields({
   onListAdded,
 }: FormulaFieldsProps): ReactNode {
   const formatter = useFormatter();
-  const { control, getValues, setFocus } = useFormContext<FormulaFormValues>();
+  const { control, getValues, setValue, setFocus } = useFormContext<FormulaFormValues>();
   const { fields, append, remove, swap, replace } = useFieldArray({
     control,
     name: 'ingredients',
@@ -43,8 +43,6 @@ export function FormulaFields({
   });
   const [wasRowRefused, setWasRowRefused] = useState(false);
   const [isPasteSheetOpen, setIsPasteSheetOpen] = useState(false);
-  // Held here so that closing the sheet does not lose it.
-  const [pastedText, setPastedText] = useState('');
 
   const addRow = useCallback(() => {
     const rowCount = getValues('ingredients').length;
@@ -78,7 +76,7 @@ export function FormulaFields({
     }));
     replace([...removeBlankRows(getValues('ingredients')), ...pastedRows]);
     onListAdded?.(list);
-    setPastedText('');
+    setValue('pastedText', '');
     setIsPasteSheetOpen(false);
   }
 
@@ -129,10 +127,10 @@ export function FormulaFields({
       </WrappingRow>
       {isPasteSheetOpen && (
         <PasteListSheet
-          text={pastedText}
+          control={control}
           existingRowCount={removeBlankRows(getValues('ingredients')).length}
           canAddNotes={canAddNotes}
-          onChangeText={setPastedText}
+
           onAdd={addPastedList}
           onClose={() => setIsPasteSheetOpen(false)}
         />

@@ -1,6 +1,8 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { Controller, useWatch, type Control } from 'react-hook-form';
 
 import type { Formatter } from '@/lib/formatter';
+import type { FormulaFormValues } from '@/lib/formulaRows';
 import {
   parseIngredientList,
   type IngredientList,
@@ -16,10 +18,10 @@ import { Sheet } from '@/ui/Sheet';
 import { PasteListPreview } from './PasteListPreview';
 
 type PasteListSheetProps = {
-  text: string;
+  control: Control<FormulaFormValues>;
   existingRowCount: number;
   canAddNotes?: (notes: string) => boolean;
-  onChangeText: (text: string) => void;
+
   onAdd: (list: IngredientList) => void;
   onClose: () => void;
 };
@@ -47,41 +49,15 @@ function getListError(
   );
 }
 
-type PastedTextFieldProps = {
-  initialText: string;
-  error?: string;
-  onChangeText: (text: string) => void;
-};
-
-function PastedTextField({ initialText, error, onChangeText }: PastedTextFieldProps): ReactNode {
-  const [text, setText] = useState(initialText);
-  return (
-    <MultilineField
-      autoFocus
-      isOutsideCard
-      autoCorrect={false}
-      label="Ingredient list"
-      placeholder={'1 kg bread flour\n650 g water\nSalt 20 g'}
-      hint="One ingredient a line, from a note, a message or a spreadsheet."
-      error={error}
-      value={text}
-      onChangeText={(newText) => {
-        setText(newText);
-        onChangeText(newText);
-      }}
-    />
-  );
-}
-
 export function PasteListSheet({
-  text,
+  control,
   existingRowCount,
   canAddNotes,
-  onChangeText,
   onAdd,
   onClose,
 }: PasteListSheetProps): ReactNode {
   const formatter = useFormatter();
+  const text = useWatch({ control, name: 'pastedText' });
   const result = useMemo(() => parseIngredientList(text, formatter.locale), [text, formatter]);
   const error = getListError(result, existingRowCount, formatter);
   const ingredientCount = result.ok ? result.value.ingredients.length : 0;
@@ -101,7 +77,23 @@ export function PasteListSheet({
 
   return (
     <Sheet title="Paste a list" hasUnsavedInput={text !== ''} footer={addButton} onClose={onClose}>
-      <PastedTextField initialText={text} error={error} onChangeText={onChangeText} />
+      <Controller
+        control={control}
+        name="pastedText"
+        render={({ field: { value, onChange } }) => (
+          <MultilineField
+            autoFocus
+            isOutsideCard
+            autoCorrect={false}
+            label="Ingredient list"
+            placeholder={'1 kg bread flour\n650 g water\nSalt 20 g'}
+            hint="One ingredient a line, from a note, a message or a spreadsheet."
+            error={error}
+            value={value}
+            onChangeText={onChange}
+          />
+        )}
+      />
       {result.ok && <PasteListPreview list={result.value} keepsNotes={keepsNotes} />}
     </Sheet>
   );

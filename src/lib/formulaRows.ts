@@ -16,7 +16,11 @@ export type FormulaRow = {
   density: string;
 };
 
-export type FormulaFormValues = { ingredients: FormulaRow[] };
+export type FormulaFormValues = {
+  ingredients: FormulaRow[];
+  /** The text of "Paste a list". As a form value it survives closing that sheet. */
+  pastedText: string;
+};
 
 export const BLANK_ROW: FormulaRow = {
   name: '',

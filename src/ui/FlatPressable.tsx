@@ -7,18 +7,29 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { createStylesHook } from '@/hooks/useTheme';
 
-type FlatPressableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type FlatPressableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A control without a shadow, such as a row or a chip. It dims while pressed. */
-export function FlatPressable({ role = 'button', style, ...props }: FlatPressableProps): ReactNode {
+export function FlatPressable({
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: FlatPressableProps): ReactNode {
   const styles = useStyles();
+  const handlePress = usePressGuard(onPress, props['aria-label']);
   return (
     <Pressable
       // VoiceOver has no trait for a tab, and would not announce one as a control.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [styles.touchArea, style, pressed && styles.pressed]}
+      onPress={handlePress}
       {...props}
     />
   );

@@ -46,7 +46,7 @@ export function PlainIconButton({
 }: IconAction & { color?: ColorName }): ReactNode {
   const styles = useStyles();
   return (
-    <FlatPressable aria-label={label} onPress={() => onPress()} style={styles.centered}>
+    <FlatPressable aria-label={label} onPress={onPress} style={styles.centered}>
       <Icon glyph={icon} color={color} size={20} />
     </FlatPressable>
   );

@@ -48,7 +48,7 @@ export function KeyboardBarProvider({ children }: PropsWithChildren): ReactNode 
       {Platform.OS === 'ios' && isKeyboardVisible && (
         <KeyboardStickyView style={[styles.bar, nextAction && styles.justified]}>
           {actions.map(({ label, onPress }) => (
-            <FlatPressable key={label} onPress={() => onPress()} style={styles.action}>
+            <FlatPressable key={label} onPress={onPress} style={styles.action}>
               <Text variant="button" color="primary">
                 {label}
               </Text>

@@ -56,7 +56,7 @@ export function ListRow({
   return (
     <FlatPressable
       aria-label={detail === undefined ? title : `${title}, ${detail}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
       {...accessibilityProps}
     >

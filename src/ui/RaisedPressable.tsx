@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { useTransitionStyle } from '@/hooks/useTransitionStyle';
 import { CONTROL_SHADOW_OFFSET, DURATIONS_MS, RADII } from '@/theme';
@@ -27,6 +28,7 @@ export function RaisedPressable({
   children,
 }: RaisedPressableProps): ReactNode {
   const { shadows } = useTheme();
+  const handlePress = usePressGuard(onPress, label);
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const transitionStyle = useTransitionStyle(
@@ -47,7 +49,7 @@ export function RaisedPressable({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={{ borderRadius, boxShadow }}

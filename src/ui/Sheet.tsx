@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEntranceStyle } from '@/hooks/useEntranceStyle';
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { createStylesHook } from '@/hooks/useTheme';
 import { MAX_SCREEN_WIDTH, OUTLINE_WIDTH, RADII, SPACING } from '@/theme';
 
@@ -59,6 +60,7 @@ export function Sheet({
     if (hasUnsavedInput) Keyboard.dismiss();
     else onClose();
   }
+  const handleScrimPress = usePressGuard(handleDismissGesture);
   const swipeDownGesture = Gesture.Fling()
     .direction(Directions.DOWN)
     .runOnJS(true)
@@ -67,7 +69,7 @@ export function Sheet({
   return (
     <Overlay>
       <Animated.View style={[styles.scrim, scrimEntranceStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={handleDismissGesture} style={styles.fill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={handleScrimPress} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { prepareWrite, WRITE_ACTIONS } from './writeActions';
 import { buildRecipe } from '../support/builders';
-import { launchOnHistory, launchOnTool } from '../support/launchers';
+import { flushUpdates } from '../support/device';
+import { launchOnHistory, launchOnMixSheet, launchOnTool } from '../support/launchers';
 import {
   doubleTapButton,
   enterRunSize,
@@ -33,11 +34,41 @@ describe('a double tap acts once', () => {
       pathname: getPathname(),
     }).toMatchObject(expected);
   });
+});
 
-  test('the second tap does not delete the history entry that moved up', async () => {
+describe('a second tap at the same point', () => {
+  let clockMs = 0;
+
+  async function tapAfter(delayMs: number, role: string, name: string | RegExp) {
+    clockMs += delayMs;
+    fireEvent.press(getControl(role, name), {
+      nativeEvent: { pageX: 200, pageY: 600, timestamp: clockMs },
+    });
+    await flushUpdates();
+  }
+
+  test.each([
+    [200, 2],
+    [600, 0],
+  ])('on a confirmation button after %d ms leaves %d recipes', async (delayMs, expectedCount) => {
     const { store } = await launchOnHistory();
-    await pressButton('Delete entry Dinner rolls');
-    await pressButton('Delete entry Dinner rolls × 2');
+    await openTab('Settings');
+    await tapAfter(1000, 'button', 'Clear all data');
+    await tapAfter(delayMs, 'button', 'Clear everything');
+    expect(store.recipes.countRecipes()).toBe(expectedCount);
+  });
+
+  test('does not tick an ingredient of the mix that has just opened', async () => {
+    await launchOnMixSheet();
+    await tapAfter(1000, 'button', 'Next mix');
+    await tapAfter(200, 'checkbox', /^Salt/);
+    expect(screen.getByText('0/16 added')).toBeVisible();
+  });
+
+  test('does not delete the history entry that has moved up', async () => {
+    const { store } = await launchOnHistory();
+    await tapAfter(1000, 'button', 'Delete entry Dinner rolls');
+    await tapAfter(200, 'button', 'Delete entry Dinner rolls × 2');
     expect(store.history.countEntries()).toBe(1);
   });
 });

@@ -64,6 +64,13 @@ test('closing the sheet keeps the pasted text', async () => {
   expect(screen.getByLabelText('Ingredient list')).toHaveDisplayValue('500 g flour');
 });
 
+test('leaving with text in the paste sheet asks before discarding it', async () => {
+  await pasteIntoNewRecipe('500 g flour');
+  await pressButton('Close');
+  await pressButton('Close');
+  expect(screen.getByText('Discard changes?')).toBeVisible();
+});
+
 test('leaving after a paste asks before discarding the rows', async () => {
   await pasteIntoNewRecipe('500 g flour');
   await pressButton('Add 1 ingredient');

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { StackActions } from 'expo-router/react-navigation';
+import { getFocusedRouteNameFromRoute, StackActions } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -33,27 +33,33 @@ function RecipeEditor({ recipe }: { recipe: Recipe | null }): ReactNode {
         BLANK_ROW,
       ],
       notes: recipe?.notes ?? '',
+      pastedText: '',
     },
   });
 
-  function returnToRecipeList(): void {
+  /** Returns to the recipe list, or to the other tab that opened the editor. */
+  function leaveEditor(): void {
     isSavedRef.current = true;
-    navigation.dispatch(
-      StackActions.popTo('(tabs)', {
-        screen: '(recipes)',
-        params: { screen: 'recipes', pop: true },
-      }),
-    );
+    const [tabsRoute] = navigation.getState()?.routes ?? [];
+    const isFromRecipesTab = tabsRoute && getFocusedRouteNameFromRoute(tabsRoute) === '(recipes)';
+    if (isFromRecipesTab)
+      navigation.dispatch(
+        StackActions.popTo('(tabs)', {
+          screen: '(recipes)',
+          params: { screen: 'recipes', pop: true },
+        }),
+      );
+    else navigation.goBack();
   }
 
   function saveRecipe(values: RecipeFormValues): void {
     const ingredients = parseFormulaRows(values.ingredients, formatter.locale);
     if (!ingredients) return;
-    const draft = { ...values, ingredients };
+    const draft = { name: values.name, notes: values.notes, ingredients };
     const result = runWrite(({ recipes }) =>
       recipe ? recipes.updateRecipe(recipe.id, draft) : recipes.createRecipe(draft),
     );
-    if (result.ok) returnToRecipeList();
+    if (result.ok) leaveEditor();
   }
 
   return (
@@ -80,7 +86,7 @@ function RecipeEditor({ recipe }: { recipe: Recipe | null }): ReactNode {
       {recipe && isConfirmingDelete && (
         <DeleteRecipeSheet
           recipe={recipe}
-          onDeleted={returnToRecipeList}
+          onDeleted={leaveEditor}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}

@@ -103,5 +103,7 @@ function ScaleForm({ recipe }: { recipe: Recipe }): ReactNode {
 
 export function ScaleScreen(): ReactNode {
   const recipe = useRecipe(useLocalSearchParams<{ recipeId: string }>().recipeId);
-  return recipe ? <ScaleForm recipe={recipe} /> : <DeletedRecordScreen recordType="Recipe" />;
+  if (!recipe) return <DeletedRecordScreen recordType="Recipe" />;
+  // The form refers to an ingredient by index, so it restarts when another tab changes the rows.
+  return <ScaleForm key={recipe.ingredients.map((item) => item.name).join()} recipe={recipe} />;
 }

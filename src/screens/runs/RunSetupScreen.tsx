@@ -35,6 +35,7 @@ function useInitialValues(params: RunSetupParams): RunFormValues {
     portionWeight: params.portionWeight ?? '',
     capacity: lastCapacityMilligrams === null ? '' : formatGramInput(lastCapacityMilligrams),
     ingredients: [BLANK_ROW],
+    pastedText: '',
   };
 }
 

@@ -24,12 +24,13 @@ export function PercentCalculatorScreen(): ReactNode {
   const [recipeId, setRecipeId] = useState<string>();
   const recipe = useRecipe(recipeId);
   const weightForm = useForm<FormulaFormValues>({
-    defaultValues: { ingredients: [FLOUR_ROW, BLANK_ROW] },
+    defaultValues: { ingredients: [FLOUR_ROW, BLANK_ROW], pastedText: '' },
   });
   const percentForm = useForm<PercentFormValues>({
     defaultValues: {
       basis: 'flour',
       basisWeight: '',
+      pastedText: '',
       ingredients: [{ ...FLOUR_ROW, amount: '100' }, BLANK_ROW],
     },
   });
