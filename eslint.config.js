@@ -77,6 +77,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'import/order': [

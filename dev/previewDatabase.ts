@@ -46,8 +46,9 @@ export async function loadPreviewDatabase(
 ): Promise<Pick<Services, 'openDatabase' | 'deleteDatabase'>> {
   const startTime = performance.now();
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-  if (options.dataSetName !== null)
+  if (options.dataSetName !== null) {
     await set(STORAGE_KEY, createSampleFile(sqlJs, options.dataSetName, options));
+  }
   let database = new sqlJs.Database(await get<Uint8Array>(STORAGE_KEY));
   window.previewStorage = {
     failsWrites: false,

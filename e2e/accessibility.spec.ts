@@ -2,8 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 import axeCore from 'axe-core';
 
 import { findClippedText, findSmallTouchAreas } from './layoutDefects';
-import { SCENES } from './scenes/allScenes';
-import { openScene, waitForAnimations } from './scenes/scene';
+import { SCENARIOS } from './scenarios/allScenarios';
+import { openScenario, waitForAnimations } from './scenarios/scenario';
 
 declare const axe: typeof axeCore;
 
@@ -22,9 +22,9 @@ async function findClippedTextAt(page: Page, width: number) {
   return page.evaluate(findClippedText);
 }
 
-for (const [sceneName, scene] of Object.entries(SCENES)) {
-  test(`${sceneName} has no accessibility defect`, async ({ page }) => {
-    await openScene(page, scene);
+for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
+  test(`${scenarioName} has no accessibility defect`, async ({ page }) => {
+    await openScenario(page, scenario);
     await page.addScriptTag({ content: axeCore.source });
     expect([
       ...(await findAxeViolations(page, 'light')),
@@ -35,8 +35,13 @@ for (const [sceneName, scene] of Object.entries(SCENES)) {
     ]).toEqual([]);
   });
 
-  test(`${sceneName} clips no text at a font scale of 200%`, async ({ page }) => {
-    await openScene(page, scene, 'fontScale=2');
+  test(`${scenarioName} clips no text at a font scale of 200%`, async ({ page }) => {
+    await openScenario(page, scenario, 'fontScale=2');
     expect(await findClippedTextAt(page, 390)).toEqual([]);
+  });
+
+  test(`${scenarioName} clips no text with large controls at 320 pt`, async ({ page }) => {
+    await openScenario(page, scenario, 'controls=large');
+    expect(await findClippedTextAt(page, 320)).toEqual([]);
   });
 }

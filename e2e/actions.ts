@@ -21,8 +21,9 @@ export async function hoverControl(control: Locator) {
   const box = (await control.boundingBox())!;
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const previousPoint = previousTapPoints.get(control.page());
-  if (previousPoint && Math.hypot(point.x - previousPoint.x, point.y - previousPoint.y) < 40)
+  if (previousPoint && Math.hypot(point.x - previousPoint.x, point.y - previousPoint.y) < 40) {
     await control.page().waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  }
   previousTapPoints.set(control.page(), point);
   return point;
 }

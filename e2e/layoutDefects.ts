@@ -25,22 +25,29 @@ export function findClippedText() {
       !box.checkVisibility() ||
       box.tagName === 'TEXTAREA' ||
       getComputedStyle(box).webkitLineClamp !== 'none'
-    )
+    ) {
       continue;
+    }
     const bounds = box.getBoundingClientRect();
     const maxRight = Math.min(bounds.right, box.parentElement!.getBoundingClientRect().right) + 1;
     for (const { 0: word, index } of node.textContent!.matchAll(/[^\s/-]+/g)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const { right, top, height } = range.getBoundingClientRect();
-      if (range.getClientRects().length > 1 || right > maxRight || top + height / 2 > bounds.bottom)
+      if (
+        range.getClientRects().length > 1 ||
+        right > maxRight ||
+        top + height / 2 > bounds.bottom
+      ) {
         defects.push(`"${word}" in "${box.textContent}"`);
+      }
     }
   }
 
   for (const input of document.querySelectorAll<HTMLInputElement>('input[inputmode]')) {
-    if (input.scrollWidth > input.clientWidth + 1)
+    if (input.scrollWidth > input.clientWidth + 1) {
       defects.push(`"${input.value}" in ${input.ariaLabel}`);
+    }
   }
   return defects;
 }

@@ -1,9 +1,9 @@
-// Captures every scene in every variant into screenshots/<variant>/<scene>.png.
+// Captures every scenario in every variant into screenshots/<variant>/<scenario>.png.
 
 import { test, type Page } from '@playwright/test';
 
-import { SCENES } from './scenes/allScenes';
-import { openScene, waitForAnimations } from './scenes/scene';
+import { SCENARIOS } from './scenarios/allScenarios';
+import { openScenario, waitForAnimations } from './scenarios/scenario';
 
 const SMALL_PHONE = {
   width: 320,
@@ -57,20 +57,21 @@ function drawKeyboardArea(keyboardHeight: number) {
     ?.scrollBy(0, field.getBoundingClientRect().bottom - targetBottom);
 }
 
-for (const [sceneName, scene] of Object.entries(SCENES)) {
+for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
   for (const { suffix, query, phones } of VARIANTS) {
-    test(`${sceneName}${suffix}`, async ({ page }) => {
+    test(`${scenarioName}${suffix}`, async ({ page }) => {
       await emulatePhone(page, REGULAR_PHONE);
-      await openScene(page, scene, query);
+      await openScenario(page, scenario, query);
       for (const phone of phones) {
         await emulatePhone(page, phone);
-        if (sceneName.endsWith('-keyboard'))
+        if (scenarioName.endsWith('-keyboard')) {
           await page.evaluate(drawKeyboardArea, phone.keyboardHeight);
+        }
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
           await waitForAnimations(page);
           await page.screenshot({
-            path: `screenshots/${colorScheme}-${phone.width}${suffix}/${sceneName}.png`,
+            path: `screenshots/${colorScheme}-${phone.width}${suffix}/${scenarioName}.png`,
           });
         }
       }

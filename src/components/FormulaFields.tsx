@@ -47,15 +47,16 @@ export function FormulaFields({
   const addRow = useCallback(() => {
     const rowCount = getValues('ingredients').length;
     setWasRowRefused(rowCount >= MAX_INGREDIENT_COUNT);
-    if (rowCount < MAX_INGREDIENT_COUNT)
+    if (rowCount < MAX_INGREDIENT_COUNT) {
       append(BLANK_ROW, { focusName: `ingredients.${rowCount}.name` });
+    }
   }, [append, getValues]);
 
   const focusField = useCallback(
     (rowIndex: number, fieldName: 'name' | 'amount') => {
-      if (rowIndex < getValues('ingredients').length)
+      if (rowIndex < getValues('ingredients').length) {
         setFocus(`ingredients.${rowIndex}.${fieldName}`);
-      else addRow();
+      } else addRow();
     },
     [addRow, getValues, setFocus],
   );

@@ -41,8 +41,9 @@ function getListError(
   { formatCount }: Formatter,
 ): string | undefined {
   if (result.ok) return getCountError(result.value.ingredients.length, existingRowCount);
-  if (result.error.code === 'tooManyIngredients')
+  if (result.error.code === 'tooManyIngredients') {
     return getCountError(result.error.ingredientCount, existingRowCount);
+  }
   return (
     `That is ${formatCount(result.error.characterCount)} characters, and the limit is ` +
     `${formatCount(MAX_PASTED_TEXT_LENGTH)}. Paste only the ingredients.`

@@ -11,7 +11,7 @@ export function NoRecipesCard({ onNewRecipe, onExampleLoaded }: NoRecipesCardPro
     <IllustratedCard
       illustration="scale"
       title="No recipes yet"
-      message={'Enter a formula you trust, in grams.\nScale it, cost it, split it into mixes.'}
+      message="Enter a formula you trust, in grams. Then scale it, cost it and split it into mixes."
       actions={[
         { label: 'New recipe', onPress: onNewRecipe },
         { label: 'Load labeled example', onPress: loadExampleRecipe },

@@ -11,7 +11,7 @@ const DOUBLE_TAP_RADIUS = 24;
 
 let previousTap: Tap | null = null;
 
-function isStrayTap(tap: Tap): boolean {
+function isUnintendedTap(tap: Tap): boolean {
   if (previousTap === null || previousTap.controlKey === tap.controlKey) return false;
   const distance = Math.hypot(tap.pageX - previousTap.pageX, tap.pageY - previousTap.pageY);
   return (
@@ -31,7 +31,7 @@ export function usePressGuard(
     if (event?.nativeEvent.pageX) {
       const { pageX, pageY, timestamp: timeMs = event.timeStamp } = event.nativeEvent;
       const tap = { controlKey, pageX, pageY, timeMs };
-      if (isStrayTap(tap)) return;
+      if (isUnintendedTap(tap)) return;
       previousTap = tap;
     }
     onPress();

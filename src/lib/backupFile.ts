@@ -77,8 +77,9 @@ export function parseBackup(text: string): Result<UserData, BackupError> {
       message: 'That backup was made by a newer version. Update Evenbatch to restore it.',
     });
   }
-  if (format !== FORMAT_NAME || version !== FORMAT_VERSION)
+  if (format !== FORMAT_NAME || version !== FORMAT_VERSION) {
     return createFailure(UNKNOWN_FORMAT_ERROR);
+  }
 
   const result = safeParse(USER_DATA_SCHEMA, json.value, {
     abortEarly: true,

@@ -38,8 +38,9 @@ function findRunInconsistency(run: RunWithMixes): string | null {
   const hasPlannedTargets = plan.value.ingredients.every(
     ({ targetMilligrams }, index) => targetMilligrams === run.ingredients[index]?.targetMilligrams,
   );
-  if (!hasPlannedTargets || plan.value.mixCount !== run.mixCount)
+  if (!hasPlannedTargets || plan.value.mixCount !== run.mixCount) {
     return 'has mix weights that do not follow from its formula';
+  }
   const hasEveryItem =
     run.mixes.length === run.mixCount &&
     run.mixes.every((mix) => mix.items.length === run.ingredients.length);

@@ -55,8 +55,9 @@ function parseListLine(
   header: TableHeader | null,
   locale: string,
 ): PastedIngredient | null {
-  if (line.length > MAX_PARSED_LINE_LENGTH)
+  if (line.length > MAX_PARSED_LINE_LENGTH) {
     return { name: line, milligrams: null, isUnitAssumed: false };
+  }
   const text = removeFormatting(line);
   if (isStructuralLine(line)) return null;
 
@@ -71,8 +72,9 @@ export function parseIngredientList(
   text: string,
   locale: string,
 ): Result<IngredientList, IngredientListError> {
-  if (text.length > MAX_PASTED_TEXT_LENGTH)
+  if (text.length > MAX_PASTED_TEXT_LENGTH) {
     return createFailure({ code: 'textTooLong', characterCount: text.length });
+  }
 
   const { lines, notes } = splitNotes(text);
   const list: IngredientList = { ingredients: [], skippedLines: [], title: '', notes };
@@ -95,7 +97,8 @@ export function parseIngredientList(
   }
 
   const ingredientCount = list.ingredients.length;
-  if (ingredientCount > MAX_INGREDIENT_COUNT)
+  if (ingredientCount > MAX_INGREDIENT_COUNT) {
     return createFailure({ code: 'tooManyIngredients', ingredientCount });
+  }
   return createSuccess(list);
 }

@@ -72,8 +72,9 @@ export function parsePanFields({ shape, unit, ...texts }: PanFields, locale: str
 
 export function createPanFields(pan: Pan, locale: string): PanFields {
   const fields = { shape: pan.shape, unit: pan.unit, diameter: '', width: '', length: '' };
-  if (pan.shape === 'round')
+  if (pan.shape === 'round') {
     return { ...fields, diameter: formatDecimalInput(pan.diameter, locale) };
+  }
   return {
     ...fields,
     width: formatDecimalInput(pan.width, locale),

@@ -57,7 +57,8 @@ export function parseProseLine(line: string, locale: string): PastedIngredient {
   const mentions = findWeightMentions(maskedLine, locale);
   const milligrams = resolveWeights(mentions);
   const name = extractIngredientName(line, [...mentions, ...findVolumeRanges(maskedLine)]);
-  if (milligrams === null || name === null || needsArithmetic(maskedLine))
+  if (milligrams === null || name === null || needsArithmetic(maskedLine)) {
     return { name: line, milligrams: null, isUnitAssumed: false };
+  }
   return { name, milligrams, isUnitAssumed: false };
 }

@@ -16,8 +16,9 @@ export function formatPortionsPerMix(
   formatter: Formatter,
 ): string {
   const portionsPerMix = portionCount / mixCount;
-  if (Number.isInteger(portionsPerMix))
+  if (Number.isInteger(portionsPerMix)) {
     return formatter.formatCountedNoun(portionsPerMix, 'portion');
+  }
   return `about ${formatter.formatNumber(portionsPerMix, 1, 1)} portions`;
 }
 

@@ -11,8 +11,9 @@ export function shareStructure<Value>(previous: unknown, next: Value): Value {
     !isContainer(previous) ||
     !isContainer(next) ||
     Array.isArray(previous) !== Array.isArray(next)
-  )
+  ) {
     return next;
+  }
 
   const entries = Object.entries(next).map(
     ([key, value]) => [key, shareStructure(previous[key], value)] as const,

@@ -87,8 +87,9 @@ function readWeightWithoutHeader(
   locale: string,
 ): RowWeight {
   const otherCells = cells.filter((_, index) => index !== nameIndex);
-  if (otherCells.some((cell) => UNIT_CELL_PATTERN.test(cell)))
+  if (otherCells.some((cell) => UNIT_CELL_PATTERN.test(cell))) {
     return readWeightCells(otherCells, locale);
+  }
 
   // An unknown word after the number is its unit, as in "Garlic | 3 | cloves".
   const nextIndex = cells.findIndex((cell) => NUMBER_CELL_PATTERN.test(cell)) + 1;
@@ -120,7 +121,8 @@ export function parseTableRow(
     : readWeightWithoutHeader(cells, nameIndex, locale);
   // "500 g flour; sifted" is prose that contains a delimiter.
   const isProse = findWeightMentions(name, locale).length > 0;
-  if (isProse && (weight.milligrams === null || weight.isUnitAssumed))
+  if (isProse && (weight.milligrams === null || weight.isUnitAssumed)) {
     return parseProseLine(wholeRow, locale);
+  }
   return { ...weight, name: weight.milligrams === null ? wholeRow : name.replace(/\s*:$/, '') };
 }

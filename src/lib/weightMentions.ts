@@ -26,8 +26,9 @@ function readMention(
   const prefix = line.slice(0, start);
   const numberText = line.slice(start, numberEnd).trimEnd();
   // In "Flour ,500 g" the comma may be a decimal mark or a misplaced separator.
-  if (COMPOUND_PREFIX_PATTERN.test(prefix) || prefix.endsWith(' ,'))
+  if (COMPOUND_PREFIX_PATTERN.test(prefix) || prefix.endsWith(' ,')) {
     return { unit, milligrams: null, start };
+  }
 
   const wholeWeight = parsePastedWeight(numberText, unit, locale);
   const lastNumberOffset = numberText.lastIndexOf(' ') + 1;

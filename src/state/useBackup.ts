@@ -61,8 +61,9 @@ export function useBackup(): BackupController {
     await showBusyIndicator('Preparing your backup');
     const exportedAt = getCurrentTimestamp();
     const text = serializeBackup(userData.readUserData(), exportedAt);
-    if (!text.ok)
+    if (!text.ok) {
       return { status: 'failed', title: EXPORT_FAILURE_TITLE, message: text.error.message };
+    }
     await shareJsonFile(`evenbatch-backup-${formatCalendarDate(exportedAt)}.json`, text.value);
     return IDLE_STEP;
   }
@@ -73,8 +74,9 @@ export function useBackup(): BackupController {
     await showBusyIndicator('Checking the backup');
     const sizeError = getBackupSizeError(file.byteCount);
     const backup = sizeError ? createFailure(sizeError) : parseBackup(await file.readText());
-    if (!backup.ok)
+    if (!backup.ok) {
       return { status: 'failed', title: RESTORE_FAILURE_TITLE, message: backup.error.message };
+    }
     return {
       status: 'reviewing',
       backup: backup.value,

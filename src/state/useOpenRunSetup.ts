@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { MAX_RUN_COUNT } from '@/lib/limits';
 
+import { useRunCount } from './queries';
 import { useSetSnackbar } from './snackbar';
-import { useStore } from './store';
 import { RUN_LIMIT_MESSAGE } from './useWrite';
 
 /** Route parameters of run setup. The two portion values are field text. */
@@ -17,10 +17,10 @@ export type RunSetupParams = {
 
 /** Returns a function that opens run setup, or reports the run limit when it has been reached. */
 export function useOpenRunSetup(): (params: RunSetupParams) => void {
-  const { runs } = useStore();
+  const runCount = useRunCount();
   const setSnackbar = useSetSnackbar();
   return (params) => {
-    if (runs.countRuns() >= MAX_RUN_COUNT) setSnackbar({ text: RUN_LIMIT_MESSAGE, isError: true });
+    if (runCount >= MAX_RUN_COUNT) setSnackbar({ text: RUN_LIMIT_MESSAGE, isError: true });
     else router.navigate({ pathname: '/new-run', params });
   };
 }

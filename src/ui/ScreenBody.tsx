@@ -15,9 +15,9 @@ export type ScreenBodyRef = KeyboardAwareScrollViewRef;
 
 type ScreenBodyProps = {
   ref?: Ref<ScreenBodyRef>;
-  /** Stays in view above the scrolling content, where the window is tall enough. */
+  /** Fixed above the content. On a short window, it and `footer` scroll with the content. */
   result?: ReactNode;
-  /** The main action, fixed below the scrolling content. */
+  /** The main action, fixed below the content. */
   footer?: ReactNode;
   /** The height of anything that the screen attaches to the top of the keyboard. */
   keyboardAttachmentHeight?: number;
@@ -38,7 +38,9 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps): ReactNode {
   const keyboardBarHeight = useKeyboardBarHeight();
-  const hasFixedResult = !useIsWindowShort() && Boolean(result);
+  const isWindowShort = useIsWindowShort();
+  const hasFixedResult = !isWindowShort && Boolean(result);
+  const hasFixedFooter = !isWindowShort && Boolean(footer);
   return (
     <>
       {hasFixedResult && <View style={styles.fixedResult}>{result}</View>}
@@ -53,14 +55,15 @@ export function ScreenBody({
         <View
           style={selectStyles(styles, 'content', {
             belowResult: hasFixedResult,
-            aboveFooter: Boolean(footer),
+            aboveFooter: hasFixedFooter,
           })}
         >
           {!hasFixedResult && result}
           {children}
+          {!hasFixedFooter && footer}
         </View>
       </KeyboardAwareScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {hasFixedFooter && <View style={styles.footer}>{footer}</View>}
     </>
   );
 }

@@ -76,8 +76,9 @@ describe('a second tap at the same point', () => {
 describe('when a recipe is deleted while another tab shows it', () => {
   async function deleteRecipeAndReturn(tabName: string) {
     await openTab('Recipes');
-    for (const buttonName of [/^Dinner rolls, /, 'Edit', 'Delete recipe', 'Delete'])
+    for (const buttonName of [/^Dinner rolls, /, 'Edit', 'Delete recipe', 'Delete']) {
       await pressButton(buttonName);
+    }
     await openTab(tabName);
   }
 

@@ -15,8 +15,9 @@ describe('Unit converter', () => {
 
   test('it shows every unit at once', async () => {
     await fillFields({ Weight: '1000' });
-    for (const text of ['1,000.0 g', '1 kg', '35.27 oz', '2.205 lb', '2 lb 3.27 oz'])
+    for (const text of ['1,000.0 g', '1 kg', '35.27 oz', '2.205 lb', '2 lb 3.27 oz']) {
       expect(screen.getAllByText(text)[0]).toBeVisible();
+    }
   });
 
   test('it takes pounds and ounces', async () => {

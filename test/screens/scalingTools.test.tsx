@@ -19,8 +19,9 @@ describe('Scale', () => {
   test('a target total shows original and scaled weights with the true sum', async () => {
     await launchOnRecipe({}, 'Scale');
     await fillFields({ 'Target unbaked weight': '1500' });
-    for (const text of ['1,000.0 g', '892.9 g', '1,500.1 g'])
+    for (const text of ['1,000.0 g', '892.9 g', '1,500.1 g']) {
       expect(screen.getByText(text)).toBeVisible();
+    }
   });
 
   test('a shortcut sets the multiplier', async () => {
@@ -90,8 +91,9 @@ describe('Yield planner', () => {
 
   test('it shows the multiplier, the total and the weights', async () => {
     await planYield('48', '90');
-    for (const text of ['Recipe × 2.571', '4,320.0 g', '2,571.4 g'])
+    for (const text of ['Recipe × 2.571', '4,320.0 g', '2,571.4 g']) {
       expect(screen.getByText(text)).toBeVisible();
+    }
   });
 
   test('a total over 100 kg is blocked', async () => {

@@ -71,8 +71,9 @@ test('About has the disclaimer, the version and the privacy statement', async ()
   await launchEmptyApp();
   await openTab('Settings');
   await pressButton('About');
-  for (const text of [/unbaked weights only/, /Version 1.0.0/, /collects nothing/])
+  for (const text of [/unbaked weights only/, /Version 1.0.0/, /collects nothing/]) {
     expect(screen.getByText(text)).toBeVisible();
+  }
 });
 
 describe('Clear all data', () => {

@@ -20,8 +20,9 @@ async function failEachStatement(action: WriteAction, expectedInput = action.inp
     }
     expect(database.dumpTables()).toEqual(tablesBefore);
     expect(screen.getByText(/Couldn't save/)).toBeVisible();
-    for (const [label, text] of Object.entries(expectedInput))
+    for (const [label, text] of Object.entries(expectedInput)) {
       expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+    }
     await pressButton('Dismiss');
   }
 }

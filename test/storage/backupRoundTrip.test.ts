@@ -44,12 +44,13 @@ test('export, clear and restore loses nothing', () => {
       (recipes, runs, hasHaptics) => {
         store.userData.clearUserData();
         store.settings.updateSettings({ hasHaptics });
-        for (const recipe of recipes)
+        for (const recipe of recipes) {
           store.recipes.createScaledRecipe(
             recipe,
             store.recipes.createRecipe(recipe),
             SCALE_DETAILS,
           );
+        }
         for (const { run, addedCount, actual, note } of runs) {
           const runId = store.runs.createRun(run);
           tickItems(

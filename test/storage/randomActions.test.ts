@@ -69,8 +69,9 @@ test.each([
           portionCount: 1,
           ingredients: buildNumberedIngredients([100]),
         });
-        while (model.runs.size < initialRunCount)
+        while (model.runs.size < initialRunCount) {
           model.runs.set(store.runs.createRun(initialRun), createRunModel(initialRun));
+        }
 
         for (const { action, restartsFirst, failedStatementIndex } of steps) {
           if (restartsFirst) {
@@ -83,11 +84,12 @@ test.each([
           try {
             action(store, model);
           } catch (error) {
-            if (!fault.wasInjected)
+            if (!fault.wasInjected) {
               expect([error, model.runs.size]).toMatchObject([
                 { code: 'runLimitExceeded' },
                 MAX_RUN_COUNT,
               ]);
+            }
           }
 
           database.cancelFailure();

@@ -55,8 +55,9 @@ export function createFakeDatabase(fileBytes?: Uint8Array) {
         if (sql === 'BEGIN' || statements.length > 0) statements.push(sql);
         fault.wasInjected = statements.length === statementIndex + 1;
         if (fault.wasInjected || sql === 'COMMIT') onStatement = () => undefined;
-        if (fault.wasInjected)
+        if (fault.wasInjected) {
           throw new Error(`Injected failure at statementIndex ${statementIndex}.`);
+        }
       };
       return fault;
     },

@@ -29,8 +29,9 @@ export async function launchOnRecipe(
   const device = createDevice();
   const recipeId = device.store.recipes.createRecipe(buildRecipe(overrides));
   await device.launchApp();
-  for (const buttonName of [/unbaked weight, Edited/, ...buttonNames])
+  for (const buttonName of [/unbaked weight, Edited/, ...buttonNames]) {
     await pressButton(buttonName);
+  }
   return Object.assign(device, { recipeId });
 }
 

@@ -82,7 +82,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
             icon={Share}
             title="Share recipe"
             detail="As plain text"
-            onPress={() => shareText(formatRecipeShareText(recipe))}
+            onPress={() => void shareText(() => formatRecipeShareText(recipe))}
           />
           <ListRow
             icon={Copy}

@@ -42,14 +42,14 @@ function RecipeEditor({ recipe }: { recipe: Recipe | null }): ReactNode {
     isSavedRef.current = true;
     const [tabsRoute] = navigation.getState()?.routes ?? [];
     const isFromRecipesTab = tabsRoute && getFocusedRouteNameFromRoute(tabsRoute) === '(recipes)';
-    if (isFromRecipesTab)
+    if (isFromRecipesTab) {
       navigation.dispatch(
         StackActions.popTo('(tabs)', {
           screen: '(recipes)',
           params: { screen: 'recipes', pop: true },
         }),
       );
-    else navigation.goBack();
+    } else navigation.goBack();
   }
 
   function saveRecipe(values: RecipeFormValues): void {

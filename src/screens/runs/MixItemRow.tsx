@@ -19,7 +19,7 @@ import { UnsavedNotice } from './UnsavedNotice';
 import { useActualWeight } from './useActualWeight';
 import { COLUMN_GAP, ROW_PADDING, useMixRowLayout } from './useMixRowLayout';
 
-/** Every prop is a primitive or a stable function, so `memo` skips the rows that a tick does not affect. */
+/** Every prop is referentially stable, so `memo` skips the rows that a tick does not affect. */
 type MixItemRowProps = MixItemKey & {
   name: string;
   targetMilligrams: number;

@@ -24,15 +24,13 @@ export function MixSelector({ run, onSelectMix }: MixSelectorProps): ReactNode {
   const isCollapsed = isWindowShort && isKeyboardVisible;
 
   const portionsText = formatPortionsPerMix(run.portionCount, mixCount, formatter);
-  const isFinished = run.addedCounts[currentMixIndex] === run.ingredients.length;
-  const caption = isFinished ? `${portionsText} · all added` : portionsText;
 
   return (
     <Card variant="primary" style={styles.card}>
       <MixStepper
         mixIndex={currentMixIndex}
         mixCount={mixCount}
-        caption={isCollapsed ? null : caption}
+        caption={isCollapsed ? null : portionsText}
         onSelectMix={onSelectMix}
       />
       {!isCollapsed && (

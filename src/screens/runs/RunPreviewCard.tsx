@@ -46,8 +46,9 @@ export function RunPreviewCard({
   isManual: boolean;
 }): ReactNode {
   const formatter = useFormatter();
-  if (preview.status === 'blocked')
+  if (preview.status === 'blocked') {
     return <ResultErrorCard {...describePlanError(preview.error, formatter)} />;
+  }
   if (preview.status === 'incomplete') {
     const prompts = {
       formula: isManual

@@ -15,13 +15,14 @@ export const ROW_PADDING = 12;
 export const COLUMN_GAP = 10;
 /** The row is stacked before the target would shrink below this share of its size. */
 const MIN_TARGET_SCALE = 0.7;
+const MIN_NAME_WIDTH = 80;
 
 export function useMixRowLayout(
   name: string,
   maxTargetText: string,
   actualText: string,
 ): MixRowLayout {
-  const { sizes, textStyles } = useTheme();
+  const { sizes, textStyles, textScale } = useTheme();
   const rowWidth = useContentWidth(ROW_PADDING);
   const fieldWidth = useInlineFieldWidth(
     actualText.length > maxTargetText.length ? actualText : maxTargetText,
@@ -31,7 +32,9 @@ export function useMixRowLayout(
     estimateTextWidth(`${maxTargetText}g`) * textStyles.largeNumber.fontSize * MIN_TARGET_SCALE;
   // One point of slack keeps pixel rounding from wrapping the row.
   const widthBesideField = Math.floor(rowWidth - fieldWidth - COLUMN_GAP) - 1;
-  const isStacked = isLongName(name) || widthBesideField < markWidth + minTargetWidth;
+  const isStacked =
+    isLongName(name) ||
+    widthBesideField < markWidth + Math.max(minTargetWidth, MIN_NAME_WIDTH * textScale);
   const checkboxWidth = isStacked ? rowWidth : widthBesideField;
   return { isStacked, fieldWidth, checkboxWidth, targetWidth: checkboxWidth - markWidth };
 }

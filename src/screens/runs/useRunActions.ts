@@ -3,6 +3,7 @@ import { router, useNavigation } from 'expo-router';
 import { MAX_RUN_COUNT } from '@/lib/limits';
 import type { Run } from '@/lib/run';
 import { formatRunShareText } from '@/lib/runShareText';
+import { useRunCount } from '@/state/queries';
 import { useFormatter } from '@/state/settings';
 import { useSetSnackbar } from '@/state/snackbar';
 import { useStore } from '@/state/store';
@@ -27,6 +28,7 @@ export function useRunActions(
   const { runs, mixes } = useStore();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const runCount = useRunCount();
   const shareText = useShareText();
   const setSnackbar = useSetSnackbar();
   const runWrite = useWrite();
@@ -42,10 +44,10 @@ export function useRunActions(
   return {
     shareRun: () => {
       setOpenSheet(null);
-      shareText(formatRunShareText(run, mixes.listMixes(run), formatter));
+      void shareText(() => formatRunShareText(run, mixes.listMixes(run), formatter));
     },
     repeatRun: () => {
-      if (runs.countRuns() >= MAX_RUN_COUNT) setOpenSheet('confirmReplace');
+      if (runCount >= MAX_RUN_COUNT) setOpenSheet('confirmReplace');
       else startFreshRun(false);
     },
     replaceRun: () => startFreshRun(true),

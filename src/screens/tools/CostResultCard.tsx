@@ -33,10 +33,11 @@ export function CostResultCard({
   const { formatMoney } = useFormatter();
   if (!recipe) return <ResultPromptCard label={CARD_LABEL} prompt="Choose a recipe to cost" />;
   const { batchCost, unpricedCount } = calculateCosts(recipe.ingredients);
-  if (batchCost === null)
+  if (batchCost === null) {
     return (
       <ResultPromptCard label={CARD_LABEL} prompt="This recipe is not priced. Add a price below." />
     );
+  }
   return (
     <ResultCard
       label={CARD_LABEL}

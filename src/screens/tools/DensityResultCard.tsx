@@ -33,10 +33,12 @@ export function DensityResultCard({
   const label = `${isVolumeKnown ? 'Weight' : 'Volume'}, ${standard} measures`;
   const amount = parseDecimalInput(amountText, isVolumeKnown ? unit : 'g', locale);
   const density = parseDecimalInput(densityText, 'density', locale);
-  if (!amount.ok)
+  if (!amount.ok) {
     return <ResultPromptCard label={label} prompt={`Enter the ${knownQuantity} to convert`} />;
-  if (!density.ok)
+  }
+  if (!density.ok) {
     return <ResultPromptCard label={label} prompt="Enter the density of your ingredient" />;
+  }
 
   const unitMilliliters = MILLILITERS_PER_UNIT[standard][unit];
   const milliliters = isVolumeKnown ? amount.value * unitMilliliters : amount.value / density.value;

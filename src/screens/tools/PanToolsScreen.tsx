@@ -38,8 +38,9 @@ function PanResultCard({
 }): ReactNode {
   const formatter = useFormatter();
   if (!pans) return <ResultPromptCard label={CARD_LABEL} prompt="Enter the size of both pans" />;
-  if (scaling && !scaling.ok)
+  if (scaling && !scaling.ok) {
     return <ResultErrorCard {...describePlanError(scaling.error, formatter)} />;
+  }
   const multiplier = convertToMultiplier(calculatePanRatio(pans));
   return (
     <ResultCard

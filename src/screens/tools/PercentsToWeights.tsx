@@ -40,8 +40,9 @@ function WeightsResultCard({
   const formatter = useFormatter();
   if (!result) return <ResultPromptCard label="Total unbaked weight" prompt={prompt} />;
   if (result.ok) return <FormulaTotalCard ingredients={result.value} />;
-  if (result.error.code !== 'flourPercentMismatch')
+  if (result.error.code !== 'flourPercentMismatch') {
     return <ResultErrorCard {...describePlanError(result.error, formatter)} />;
+  }
   return (
     <ResultErrorCard
       label="Check the flour"

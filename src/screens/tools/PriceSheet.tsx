@@ -48,8 +48,9 @@ export function PriceSheet({ ingredient, onSave, onClose }: PriceSheetProps): Re
   });
 
   function parseCostPerKilogram(): number | null {
-    if (mode === 'perKilogram')
+    if (mode === 'perKilogram') {
       return getValueOrNull(parseDecimalInput(priceText, 'price', locale));
+    }
     const packPrice = parseDecimalInput(packPriceText, 'price', locale);
     const packWeight = parseGramInput(packWeightText, locale);
     return packPrice.ok && packWeight.ok

@@ -43,8 +43,9 @@ function ConversionCard({
   const formatter = useFormatter();
   const unit = inputUnit === 'g' || inputUnit === 'kg' ? 'oz' : 'g';
   const label = `In ${UNIT_NAMES[unit].toLowerCase()}`;
-  if (milligrams === null)
+  if (milligrams === null) {
     return <ResultPromptCard label={label} prompt="Enter a weight to see it in every unit" />;
+  }
   if (milligrams > MAX_MILLIGRAMS) {
     return (
       <ResultErrorCard

@@ -38,8 +38,9 @@ function TotalPercentCard({
   }
   const flourMilligrams = sumFlourMilligrams(weights);
   const totalPercent = calculatePercentOfFlour(sumMilligrams(weights), flourMilligrams);
-  if (totalPercent === null)
+  if (totalPercent === null) {
     return <ResultPromptCard label={CARD_LABEL} prompt={NO_FLOUR_MESSAGE} />;
+  }
   return (
     <ResultCard
       label={CARD_LABEL}

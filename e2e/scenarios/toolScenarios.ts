@@ -1,5 +1,5 @@
 import { fillField, openTool, pressControl } from '../actions';
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
 const PICK_ROLLS = [pressControl(/^Recipe,/), pressControl('Dinner rolls', 'radio')];
 const PICK_LONGEST = [pressControl(/^Recipe,/), pressControl(/^Saturday market/, 'radio')];
@@ -12,7 +12,7 @@ const PICK_PANS = [
 ];
 const OPEN_PERCENTAGES = openTool("Baker's % calculator");
 
-export const TOOL_SCENES: Record<string, Scene> = {
+export const TOOL_SCENARIOS: Record<string, Scenario> = {
   'tools-empty': ['empty', pressControl('Tools', 'tab')],
   'tools-typical': ['typical', pressControl('Tools', 'tab')],
   'tools-limits': ['limits', pressControl('Tools', 'tab')],

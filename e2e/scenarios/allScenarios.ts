@@ -1,10 +1,10 @@
 import { serializeBackup } from '@/lib/backupFile';
 import { getValueOrNull } from '@/lib/result';
 
-import { RECIPE_SCENES } from './recipeScenes';
-import { RUN_SCENES } from './runScenes';
-import type { Scene } from './scene';
-import { TOOL_SCENES } from './toolScenes';
+import { RECIPE_SCENARIOS } from './recipeScenarios';
+import { RUN_SCENARIOS } from './runScenarios';
+import type { Scenario } from './scenario';
+import { TOOL_SCENARIOS } from './toolScenarios';
 import { createSampleData } from '../../dev/sampleData';
 import { chooseBackupFile, pressControl, scrollToControl } from '../actions';
 
@@ -12,10 +12,10 @@ const OPEN_HISTORY = pressControl('History', 'tab');
 const OPEN_SETTINGS = pressControl('Settings', 'tab');
 const BACKUP_TEXT = getValueOrNull(serializeBackup(createSampleData('typical'), '')) ?? '';
 
-export const SCENES: Record<string, Scene> = {
-  ...RECIPE_SCENES,
-  ...RUN_SCENES,
-  ...TOOL_SCENES,
+export const SCENARIOS: Record<string, Scenario> = {
+  ...RECIPE_SCENARIOS,
+  ...RUN_SCENARIOS,
+  ...TOOL_SCENARIOS,
   'history-empty': ['empty', OPEN_HISTORY],
   'history-typical': ['typical', OPEN_HISTORY],
   'history-limits': ['limits', OPEN_HISTORY],

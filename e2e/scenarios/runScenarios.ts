@@ -1,5 +1,5 @@
 import { failWrites, fillField, openTool, pressControl, scrollToControl } from '../actions';
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
 const OPEN_RUNS = openTool('Mix Sheets');
 const RESUME_RUN = [pressControl('Tools', 'tab'), pressControl(/^Resume/)];
@@ -20,7 +20,7 @@ function setUpRun(
   ];
 }
 
-export const RUN_SCENES: Record<string, Scene> = {
+export const RUN_SCENARIOS: Record<string, Scenario> = {
   'runs-empty': ['empty', ...OPEN_RUNS],
   'runs-typical': ['typical', ...OPEN_RUNS],
   'runs-limits': ['limits', ...OPEN_RUNS, pressControl('New run')],

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { launchPreview, runSteps, type Step } from '../actions';
 
 /** One state of one screen: a data set of dev/sampleData.ts, then the steps from launch. */
-export type Scene = [dataSetName: string, ...steps: Step[]];
+export type Scenario = [dataSetName: string, ...steps: Step[]];
 
 export async function waitForAnimations(page: Page) {
   await page.evaluate(async () => {
@@ -12,7 +12,7 @@ export async function waitForAnimations(page: Page) {
   });
 }
 
-export async function openScene(page: Page, [dataSetName, ...steps]: Scene, query = '') {
+export async function openScenario(page: Page, [dataSetName, ...steps]: Scenario, query = '') {
   await launchPreview(page, `data=${dataSetName}&${query}`);
   await runSteps(page, steps);
   await waitForAnimations(page);
