@@ -60,7 +60,7 @@ export function ChoiceChips<Value>({
   onChange,
 }: ChoiceChipsProps<Value>): ReactNode {
   return (
-    <WrappingRow role="radiogroup" aria-label={label} gap={6}>
+    <WrappingRow role="radiogroup" aria-label={label} gap={5}>
       {choices.map((choice) => (
         <ActionChip
           key={choice.label}
@@ -83,7 +83,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 9,
+    paddingHorizontal: 5,
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.surfaceMuted,
     borderRadius: RADII.sheet,

@@ -15,7 +15,7 @@ export type ScreenBodyRef = KeyboardAwareScrollViewRef;
 
 type ScreenBodyProps = {
   ref?: Ref<ScreenBodyRef>;
-  /** Fixed above the content. On a short window, it and `footer` scroll with the content. */
+  /** Fixed above the content. On a short window, it scrolls with the content. */
   result?: ReactNode;
   /** The main action, fixed below the content. */
   footer?: ReactNode;
@@ -38,9 +38,7 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps): ReactNode {
   const keyboardBarHeight = useKeyboardBarHeight();
-  const isWindowShort = useIsWindowShort();
-  const hasFixedResult = !isWindowShort && Boolean(result);
-  const hasFixedFooter = !isWindowShort && Boolean(footer);
+  const hasFixedResult = !useIsWindowShort() && Boolean(result);
   return (
     <>
       {hasFixedResult && <View style={styles.fixedResult}>{result}</View>}
@@ -55,15 +53,14 @@ export function ScreenBody({
         <View
           style={selectStyles(styles, 'content', {
             belowResult: hasFixedResult,
-            aboveFooter: hasFixedFooter,
+            aboveFooter: Boolean(footer),
           })}
         >
           {!hasFixedResult && result}
           {children}
-          {!hasFixedFooter && footer}
         </View>
       </KeyboardAwareScrollView>
-      {hasFixedFooter && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );
 }
@@ -77,5 +74,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.cardGap, padding: SPACING.screen, paddingTop: 0 },
   belowResult: { paddingTop: OVERLAP + SPACING.cardGap },
   aboveFooter: { paddingBottom: OVERLAP + SPACING.cardGap },
-  footer: { marginHorizontal: SPACING.screen, marginTop: -OVERLAP, marginBottom: SPACING.cardGap },
+  footer: { marginHorizontal: SPACING.screen, marginTop: -OVERLAP, marginBottom: 12 },
 });

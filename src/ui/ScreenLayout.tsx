@@ -12,7 +12,7 @@ type ScreenLayoutProps = TitleBarProps & { children: ReactNode };
 export function ScreenLayout({ children, ...titleBarProps }: ScreenLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: Math.max(insets.top, 8) }]}>
+    <View style={[styles.screen, { paddingTop: Math.max(insets.top, 12) }]}>
       <TitleBar {...titleBarProps} />
       {children}
     </View>

@@ -61,5 +61,5 @@ export function TitleBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACING.screen, paddingTop: 8, paddingBottom: SPACING.cardGap },
+  bar: { paddingHorizontal: SPACING.screen, paddingTop: 4, paddingBottom: 12 },
 });
