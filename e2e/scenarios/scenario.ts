@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { launchPreview, runSteps, type Step } from '../actions';
 
@@ -16,4 +16,5 @@ export async function openScenario(page: Page, [dataSetName, ...steps]: Scenario
   await launchPreview(page, `data=${dataSetName}&${query}`);
   await runSteps(page, steps);
   await waitForAnimations(page);
+  await expect(page.getByText('Something went wrong')).toBeHidden();
 }
