@@ -7,6 +7,8 @@ export type Scenario = [dataSetName: string, ...steps: Step[]];
 
 export async function waitForAnimations(page: Page) {
   await page.evaluate(async () => {
+    // Resize and media events arrive with the next frame, and React renders after them.
+    await new Promise(requestAnimationFrame);
     await new Promise((resolve) => setTimeout(resolve, 100));
     await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
   });
