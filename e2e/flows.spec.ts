@@ -126,6 +126,16 @@ test('a double tap on a run opens it without changing a tick', async ({ page }) 
   await expect(findControl(page, 'Mix 3, 6 of 6 added', 'tab')).toBeVisible();
 });
 
+test('on a short window, a long error keeps the focused field in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchPreview(page, 'data=limits');
+  await runSteps(page, [pressControl(/^Saturday market/)]);
+  await page.getByText('Seed blend 28').waitFor();
+  await runSteps(page, [pressControl('Scale'), fillField('Target unbaked weight', '5')]);
+  await expect(page.getByText('Too small to weigh')).toBeVisible();
+  await expect(findControl(page, 'Target unbaked weight', 'textbox')).toBeInViewport();
+});
+
 test('a long mix reopens at its first unticked ingredient', async ({ page }) => {
   await launchPreview(page, 'data=limits');
   const tickSteps = [

@@ -8,9 +8,8 @@ import { ScrollView } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { createStylesHook } from '@/hooks/useTheme';
-import { useIsWindowNarrow, useIsWindowShort } from '@/hooks/windowSize';
+import { useIsWindowNarrow } from '@/hooks/windowSize';
 import type { ErrorMessage } from '@/lib/planErrorMessage';
-import { selectStyles } from '@/lib/selectStyles';
 import { SPACING } from '@/theme';
 
 import { Badge } from './Badge';
@@ -91,7 +90,6 @@ export function ResultPromptCard({ label, prompt }: { label: string; prompt: str
 
 export function ResultErrorCard({ label, title, detail }: ErrorMessage): ReactNode {
   const styles = useStyles();
-  const isWindowShort = useIsWindowShort();
   useAnnouncement(`${label}. ${title}. ${detail}`);
   return (
     <Card variant="error" role="alert" style={styles.card}>
@@ -102,13 +100,8 @@ export function ResultErrorCard({ label, title, detail }: ErrorMessage): ReactNo
         </Text>
       </Row>
       <Text variant="subheading">{title}</Text>
-      {/* The detail can name 30 ingredients, so it scrolls where the card has a fixed position. */}
-      <ScrollView
-        nestedScrollEnabled
-        persistentScrollbar
-        tabIndex={0}
-        style={selectStyles(styles, 'detail', { limitedDetail: !isWindowShort })}
-      >
+      {/* The detail can name 30 ingredients, so it scrolls instead of pushing the fields down. */}
+      <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={styles.detail}>
         <Text variant="small">{detail}</Text>
       </ScrollView>
     </Card>
@@ -126,6 +119,5 @@ const useStyles = createStylesHook(({ textStyles: { label, resultNumber, badge, 
     gap: 4,
   },
 
-  detail: { flexGrow: 0 },
-  limitedDetail: { maxHeight: small.lineHeight * 3.5 },
+  detail: { flexGrow: 0, maxHeight: small.lineHeight * 3.5 },
 }));
