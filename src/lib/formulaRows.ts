@@ -63,6 +63,19 @@ export function readRowWeight(
   };
 }
 
+/** True when there is an ingredient, and each has a valid name and an amount above 0. */
+export function isCompleteFormula<Item extends { name: string }>(
+  ingredients: readonly Item[],
+  getAmount: (ingredient: Item) => number,
+): boolean {
+  return (
+    ingredients.length > 0 &&
+    ingredients.every(
+      (item) => getAmount(item) > 0 && !getNameError(item.name, MAX_INGREDIENT_NAME_LENGTH),
+    )
+  );
+}
+
 /** Returns the ingredients of the nonblank rows, or null unless each has a valid name and weight. */
 export function parseFormulaRows(rows: readonly FormulaRow[], locale: string): Ingredient[] | null {
   const ingredients = removeBlankRows(rows).map((row) => ({
@@ -71,10 +84,7 @@ export function parseFormulaRows(rows: readonly FormulaRow[], locale: string): I
     costPerKilogram: getValueOrNull(parseDecimalInput(row.cost, 'price', locale)),
     gramsPerMilliliter: getValueOrNull(parseDecimalInput(row.density, 'density', locale)),
   }));
-  const areAllValid = ingredients.every(
-    ({ name, milligrams }) => milligrams > 0 && !getNameError(name, MAX_INGREDIENT_NAME_LENGTH),
-  );
-  return ingredients.length > 0 && areAllValid ? ingredients : null;
+  return isCompleteFormula(ingredients, (item) => item.milligrams) ? ingredients : null;
 }
 
 /** The baker's percentage of each weight as text. It is empty without flour or without a weight. */

@@ -1,12 +1,11 @@
 // Converts a formula in baker's percentages to weights.
 
 import { parseDecimalInput } from './decimalInput';
-import { removeBlankRows, type FormulaRow } from './formulaRows';
-import { MAX_INGREDIENT_NAME_LENGTH } from './limits';
+import { isCompleteFormula, removeBlankRows, type FormulaRow } from './formulaRows';
 import { createIngredient, sumFlourMilligrams, type Ingredient } from './recipe';
 import { createFailure, getValueOrNull, type Result } from './result';
 import { convertToMillionths, scaleIngredients, type ScalingError } from './scaling';
-import { getNameError, normalizeName } from './text';
+import { normalizeName } from './text';
 import { sumMilligrams } from './weight';
 
 type PercentIngredient = { name: string; percent: number; isFlour: boolean };
@@ -29,10 +28,7 @@ export function parsePercentRows(
     percent: getValueOrNull(parseDecimalInput(amount, 'percent', locale)) ?? 0,
     isFlour,
   }));
-  const areAllValid = ingredients.every(
-    ({ name, percent }) => percent > 0 && !getNameError(name, MAX_INGREDIENT_NAME_LENGTH),
-  );
-  return ingredients.length > 0 && areAllValid ? ingredients : null;
+  return isCompleteFormula(ingredients, (item) => item.percent) ? ingredients : null;
 }
 
 export function convertPercentsToWeights(
