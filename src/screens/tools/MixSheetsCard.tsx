@@ -19,7 +19,7 @@ export function MixSheetsCard(): ReactNode {
   const run = useLatestActiveRun();
   const action = run
     ? {
-        label: `Resume ${run.name} · Mix ${run.currentMixIndex + 1} of ${run.mixCount}`,
+        label: `Resume ${run.name} · Mix\u00a0${run.currentMixIndex + 1}\u00a0of\u00a0${run.mixCount}`,
         onPress: () => openRun(run.id),
       }
     : { label: 'Open Mix Sheets', onPress: openRunList };
